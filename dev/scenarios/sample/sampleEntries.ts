@@ -1,0 +1,3 @@
+import type { JournalRecords } from '../../../src/domain/records/journalRecords';
+
+export const sampleEntries: Partial<JournalRecords> = {};

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+import { ListRow } from './ListRow';
+
+interface EntryRowProps {
+  title: string;
+  description?: string;
+  /** The key figure, in bold at the right. */
+  figure?: string;
+  figureCaption?: string;
+  leading?: ReactNode;
+  onPress(): void;
+}
+
+/** A ruled journal row, as the tabs of Batch Detail use. */
+export function EntryRow({ figure, figureCaption, ...rowProps }: EntryRowProps): ReactElement {
+  return (
+    <View style={styles.rule}>
+      <ListRow
+        {...rowProps}
+        trailing={
+          figure === undefined ? undefined : (
+            <View style={styles.figure}>
+              <AppText variant="section" isTabular>
+                {figure}
+              </AppText>
+              {figureCaption ? (
+                <AppText variant="caption" color="textSecondary" isTabular>
+                  {figureCaption}
+                </AppText>
+              ) : null}
+            </View>
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rule: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  figure: { maxWidth: '50%', alignItems: 'flex-end', paddingLeft: spacing.xs },
+});

@@ -1,0 +1,2 @@
+import type { FieldTermId } from '../../domain/contentIds';
+export const TermButton: (props: { termId: FieldTermId }) => null = () => null;

@@ -1,0 +1,1 @@
+export const AddPhotoButton: (props: { batchId: string }) => null = () => null;

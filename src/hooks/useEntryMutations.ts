@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { useShowToast } from '../context/ToastContext';
+import type { Database } from '../database/client';
+import { useJournalMutation } from './useJournalMutation';
+import { useReportFailure } from './useReportFailure';
+
+interface EntryOperations<Entry> {
+  upsertEntry(database: Database, entry: Entry): Promise<void>;
+  deleteEntry(database: Database, entry: Entry): Promise<void>;
+  deletedMessage: string;
+}
+
+export interface EntryMutations<Entry> {
+  saveEntry(entry: Entry): Promise<void>;
+  /** Deletes the entry and shows a toast that offers Undo. */
+  deleteEntry(entry: Entry): Promise<void>;
+}
+
+/** The save and undoable delete that every kind of batch entry shares. */
+export function useEntryMutations<Entry extends { batchId: string }>({
+  upsertEntry,
+  deleteEntry,
+  deletedMessage,
+}: EntryOperations<Entry>): EntryMutations<Entry> {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const reportFailure = useReportFailure();
+
+  const saveEntry = useJournalMutation(
+    ({ database }, entry: Entry) => upsertEntry(database, entry),
+    entry => entry.batchId,
+  );
+  const removeEntry = useJournalMutation(
+    ({ database }, entry: Entry) => deleteEntry(database, entry),
+    entry => entry.batchId,
+  );
+
+  return {
+    saveEntry,
+    deleteEntry: async entry => {
+      await removeEntry(entry);
+      showToast({
+        message: deletedMessage,
+        action: {
+          label: t('common.actions.undo'),
+          onPress: () => void saveEntry(entry).catch(reportFailure),
+        },
+      });
+    },
+  };
+}
