@@ -29,8 +29,8 @@ export function createDatabase(driver: SqlDriver): Database {
 function createClient(execute: SqlDriver['execute']): Database {
   return drizzle(
     async (statement, parameters) => ({ rows: await execute(statement, parameters) }),
-    {
-      casing: 'snake_case',
-    },
+    // The driver reads `casing` only from its third parameter.
+    undefined,
+    { casing: 'snake_case' },
   );
 }
