@@ -8,6 +8,8 @@ import type { FakeFileSystem } from '../../test/fakes/fileSystem';
 import { chooseFiles, downloadBlob } from './browserFiles';
 
 export function createBrowserDocumentExchange(fileSystem: FakeFileSystem): DocumentExchange {
+  const pickedDirectory = `${fileSystem.cacheDirectory}/picked`;
+
   async function downloadDocument({ path, mimeType }: OutgoingDocument): Promise<ExportOutcome> {
     const content = fileSystem.files.get(path);
     if (!content) throw new Error(`ENOENT: no such file ${path}`);
@@ -23,7 +25,7 @@ export function createBrowserDocumentExchange(fileSystem: FakeFileSystem): Docum
       const [file] = await chooseFiles();
       if (!file) return { status: 'cancelled' };
       if (file.size > maxByteCount) return { status: 'tooLarge' };
-      const path = `${fileSystem.cacheDirectory}/${crypto.randomUUID()}`;
+      const path = `${pickedDirectory}/${crypto.randomUUID()}`;
       fileSystem.files.set(path, Buffer.from(await file.arrayBuffer()));
       return {
         status: 'picked',
@@ -33,6 +35,7 @@ export function createBrowserDocumentExchange(fileSystem: FakeFileSystem): Docum
         release: () => fileSystem.removePath(path),
       };
     },
+    removePickedCopies: () => fileSystem.removePath(pickedDirectory),
     saveDocument: downloadDocument,
     shareDocument: downloadDocument,
   };

@@ -23,6 +23,8 @@ export type ExportOutcome = 'completed' | 'cancelled';
 export interface DocumentExchange {
   /** Offers files of every type. A file above `maxByteCount` is refused before it is copied. */
   pickDocument(options: { maxByteCount: number }): Promise<PickDocumentResult>;
+  /** Removes the private copies that were never released. Call it while none is in use. */
+  removePickedCopies(): Promise<void>;
   /** The file can be removed once this resolves. */
   saveDocument(document: OutgoingDocument): Promise<ExportOutcome>;
   /** The receiving app can read the file after this resolves, so leave it in the cache. */

@@ -20,6 +20,8 @@ export interface FakeDocumentExchange extends DocumentExchange {
 }
 
 export function createFakeDocumentExchange(fileSystem: FileSystem): FakeDocumentExchange {
+  const pickedDirectory = `${fileSystem.cacheDirectory}/picked`;
+
   async function exportDocument({ path, mimeType }: OutgoingDocument): Promise<ExportOutcome> {
     if (!path.startsWith(fileSystem.cacheDirectory))
       throw new Error(`${path} is outside the cache`);
@@ -44,16 +46,18 @@ export function createFakeDocumentExchange(fileSystem: FileSystem): FakeDocument
       const { name, content } = documents.documentToPick;
       const bytes = typeof content === 'string' ? Buffer.from(content) : content;
       if (bytes.length > maxByteCount) return { status: 'tooLarge' };
-      const path = `${fileSystem.cacheDirectory}/picked-document`;
+      const path = `${pickedDirectory}/document`;
+      await fileSystem.createDirectory(pickedDirectory);
       await fileSystem.writeFile(path, bytes.toString('base64'), 'base64');
       return {
         status: 'picked',
         path,
         name,
         byteCount: bytes.length,
-        release: () => fileSystem.removePath(path),
+        release: documents.removePickedCopies,
       };
     },
+    removePickedCopies: () => fileSystem.removePath(pickedDirectory),
     saveDocument: exportDocument,
     shareDocument: exportDocument,
   };
