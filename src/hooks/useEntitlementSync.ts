@@ -1,1 +1,37 @@
-export function useEntitlementSync(): void {}
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useServices } from '../context/ServicesContext';
+import { useShowToast } from '../context/ToastContext';
+import { reconcileEntitlement } from '../services/purchase';
+
+/** Reconciles Pro with the store at launch, on each return to the foreground and on store updates. */
+export function useEntitlementSync(): void {
+  const { t } = useTranslation();
+  const services = useServices();
+  const showToast = useShowToast();
+
+  useEffect(() => {
+    function syncEntitlement(): void {
+      reconcileEntitlement(services).then(
+        outcome => {
+          if (outcome === 'unchanged') return;
+          const message = t(`pro.outcomes.${outcome}.message`);
+          showToast({ message, isError: outcome !== 'unlocked' });
+        },
+        // No user action depends on this run, and the next one repeats it.
+        error => console.warn('Entitlement reconciliation failed', error),
+      );
+    }
+
+    const unsubscribeFromStore = services.billing.subscribeToUpdates(syncEntitlement);
+    const appStateSubscription = AppState.addEventListener('change', state => {
+      if (state === 'active') syncEntitlement();
+    });
+    syncEntitlement();
+    return () => {
+      unsubscribeFromStore();
+      appStateSubscription.remove();
+    };
+  }, [services, showToast, t]);
+}

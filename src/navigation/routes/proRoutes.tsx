@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-
-import { Stack } from '../stack';
+import type { BlockedAction } from '../../hooks/useContinueAfterUpgrade';
+import { UpgradeScreen } from '../../screens/pro/UpgradeScreen';
+import { FORM_OPTIONS, Stack } from '../stack';
 
 export type ProParamList = {
-  /** `next` is what the user was doing when the free limit stopped them. */
-  Upgrade:
-    | {
-        next?:
-          { type: 'newBatch'; sourceBatchId?: string } | { type: 'reactivate'; batchId: string };
-      }
-    | undefined;
+  Upgrade: { next?: BlockedAction } | undefined;
 };
 
-export const proRoutes: ReactElement = <Stack.Group>{null}</Stack.Group>;
+export const proRoutes: ReactElement = (
+  <Stack.Group>
+    <Stack.Screen name="Upgrade" component={UpgradeScreen} options={FORM_OPTIONS} />
+  </Stack.Group>
+);
