@@ -1,0 +1,4 @@
+import checklists from './checklists.json';
+import terms from './glossary.json';
+
+export const bundledContent = { guides: [], terms, checklists };
