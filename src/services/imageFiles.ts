@@ -20,12 +20,29 @@ export function getThumbnailPath(fileSystem: FileSystem, fileName: string): stri
   return `${getThumbnailDirectory(fileSystem)}/${fileName}`;
 }
 
+/** Holds the file of the most recently deleted photo, for Undo. */
+export function getTrashDirectory(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectory}/deletedImages`;
+}
+
 /** Copies `sourcePath` into the image directory under a unique name, and returns that name. */
 export async function storeImageCopy(fileSystem: FileSystem, sourcePath: string): Promise<string> {
   const fileName = `${createUuid()}.jpg`;
   await fileSystem.createDirectory(getImageDirectory(fileSystem));
-  await fileSystem.copyFile(sourcePath, getImagePath(fileSystem, fileName));
+  const imagePath = getImagePath(fileSystem, fileName);
+  try {
+    await fileSystem.copyFile(sourcePath, imagePath);
+  } catch (error) {
+    // A full disk can leave a partial copy.
+    await removeTemporaryFiles(fileSystem, [imagePath]);
+    throw error;
+  }
   return fileName;
+}
+
+/** A failed removal does not reject: no record references these files. */
+export async function removeTemporaryFiles(fileSystem: FileSystem, paths: string[]): Promise<void> {
+  await Promise.allSettled(paths.map(path => fileSystem.removePath(path)));
 }
 
 /**
@@ -47,9 +64,10 @@ export async function removeUnreferencedImages(
   );
 }
 
-/** Removes the image files that an interrupted operation left without a record. */
+/** Removes the image files that a deletion or an interrupted operation left without a record. */
 export async function removeOrphanedImages(services: AppServices): Promise<void> {
   const imageDirectory = getImageDirectory(services.fileSystem);
   await services.fileSystem.createDirectory(imageDirectory);
   await removeUnreferencedImages(services, await services.fileSystem.listNames(imageDirectory));
+  await services.fileSystem.removePath(getTrashDirectory(services.fileSystem));
 }

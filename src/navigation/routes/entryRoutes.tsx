@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Addition } from '../../domain/records/addition';
-import { Stack } from '../stack';
+import { AdditionFormScreen } from '../../screens/additions/AdditionFormScreen';
+import { FORM_OPTIONS, Stack } from '../stack';
 
 export type EntryParamList = {
   AdditionForm: {
@@ -17,4 +18,8 @@ export type EntryParamList = {
   PhotoViewer: { batchId: string; photoId: string };
 };
 
-export const entryRoutes: ReactElement = <Stack.Group>{null}</Stack.Group>;
+export const entryRoutes: ReactElement = (
+  <Stack.Group>
+    <Stack.Screen name="AdditionForm" component={AdditionFormScreen} options={FORM_OPTIONS} />
+  </Stack.Group>
+);
