@@ -1,9 +1,17 @@
 import type { ReactElement } from 'react';
-
-import { Stack } from '../stack';
+import { BottleFormScreen } from '../../screens/bottles/BottleFormScreen';
+import { BottlingSummaryScreen } from '../../screens/bottles/BottlingSummaryScreen';
+import { FORM_OPTIONS, Stack } from '../stack';
 
 export type BottleParamList = {
+  /** `lotId` adjusts an existing lot. */
   BottleForm: { batchId: string; lotId?: string };
+  BottlingSummary: { batchId: string; bottleCount: number };
 };
 
-export const bottleRoutes: ReactElement = <Stack.Group>{null}</Stack.Group>;
+export const bottleRoutes: ReactElement = (
+  <Stack.Group screenOptions={FORM_OPTIONS}>
+    <Stack.Screen name="BottleForm" component={BottleFormScreen} />
+    <Stack.Screen name="BottlingSummary" component={BottlingSummaryScreen} />
+  </Stack.Group>
+);
