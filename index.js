@@ -1,0 +1,21 @@
+// uuid needs crypto.getRandomValues, so this import stays first.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/device/native/deviceServices';
+import { registerBackgroundReminderHandler } from './src/device/native/reminderScheduler';
+
+const services = createNativeServices();
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+registerBackgroundReminderHandler();
+AppRegistry.registerComponent(appName, () => Root);

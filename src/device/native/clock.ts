@@ -1,0 +1,3 @@
+import type { Clock } from '../deviceServices';
+
+export const systemClock: Clock = { getNow: () => new Date() };
