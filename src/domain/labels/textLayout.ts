@@ -1,0 +1,128 @@
+import { LABEL_FONTS, type FontId } from './fonts';
+import type { Box } from './geometry';
+import { balanceWords, measureWidestWord, splitParagraphs, wrapWords } from './lineBreaking';
+import { measureText, type TextFace } from './textMetrics';
+
+const SHRINK_FACTOR = 0.96;
+/** A word is split rather than set below this fraction of its block's size. */
+const MIN_WORD_SCALE = 0.5;
+/** The minimum space between one line's descenders and the next line's ascenders, in em. */
+const MIN_LINE_GAP = 0.06;
+const SMALL_TEXT_LINE_HEIGHT_FACTOR = 1.16;
+
+export type TextAnchor = 'start' | 'middle' | 'end';
+
+export interface TextBlock {
+  text: string;
+  fontId: FontId;
+  /** The font size when there is room for it. */
+  size: number;
+  /** In em. */
+  letterSpacing?: number;
+  /** The space above the block, unless it is the first that has text. */
+  marginTop?: number;
+  /** A title shrinks faster than the small text, which has to stay legible. */
+  isTitle?: boolean;
+  /** Draws a short rule on each side of the text. */
+  hasRules?: boolean;
+}
+
+/** Blocks that are stacked, and centred vertically, in a box. */
+export interface TextRegion {
+  box: Box;
+  blocks: TextBlock[];
+  anchor?: TextAnchor;
+  /** Uses the background colour, for text on a filled shape. */
+  isReversed?: boolean;
+}
+
+export interface PlacedLine extends TextFace {
+  text: string;
+  fontSize: number;
+  anchor: TextAnchor;
+  anchorX: number;
+  baselineY: number;
+  /** Encloses the line's glyphs. */
+  bounds: Box;
+  isReversed: boolean;
+  hasRules: boolean;
+}
+
+const ANCHOR_FRACTIONS: Record<TextAnchor, number> = { start: 0, middle: 0.5, end: 1 };
+
+/** Breaks and places the region's text at the largest size, up to `textScale`, that fits its box. */
+export function layOutRegion(region: TextRegion, textScale: number): PlacedLine[] {
+  const { box } = region;
+  for (let fitScale = 1; ; fitScale *= SHRINK_FACTOR) {
+    const fitsBox = (lines: PlacedLine[]): boolean => getBottom(lines) <= box.height;
+    // Balancing is slower than wrapping, so it runs only at a size that wrapping shows to fit.
+    if (!fitsBox(stackBlocks(region, textScale, fitScale, wrapWords))) continue;
+    const lines = stackBlocks(region, textScale, fitScale, balanceWords);
+    if (!fitsBox(lines)) continue;
+
+    const top = box.y + (box.height - getBottom(lines)) / 2;
+    return lines.map(line => ({
+      ...line,
+      baselineY: top + line.baselineY,
+      bounds: { ...line.bounds, y: top + line.bounds.y },
+    }));
+  }
+}
+
+/** Returns lines whose vertical positions start at 0. */
+function stackBlocks(
+  { box, blocks, anchor = 'middle', isReversed = false }: TextRegion,
+  textScale: number,
+  fitScale: number,
+  breakLines: typeof wrapWords,
+): PlacedLine[] {
+  const lines: PlacedLine[] = [];
+  const anchorX = box.x + box.width * ANCHOR_FRACTIONS[anchor];
+
+  for (const block of blocks) {
+    const { fontId, letterSpacing = 0, marginTop = 0, isTitle, hasRules = false } = block;
+    const face = { fontId, letterSpacing };
+    const paragraphs = splitParagraphs(block.text);
+    const { sizeFactor, lineHeight } = LABEL_FONTS[fontId];
+    const scaledSize = block.size * sizeFactor * textScale * (isTitle ? fitScale : fitScale ** 0.6);
+    // The widest word gets 1 unit of slack, so that rounding cannot split it.
+    const unbrokenSize = (box.width - 1) / measureWidestWord(paragraphs.flat(), face);
+    const fontSize = Math.min(scaledSize, Math.max(unbrokenSize, block.size * MIN_WORD_SCALE));
+    const lineAdvance = fontSize * lineHeight * (isTitle ? 1 : SMALL_TEXT_LINE_HEIGHT_FACTOR);
+
+    paragraphs
+      .flatMap(words => breakLines(words, face, box.width / fontSize))
+      .forEach((text, index) => {
+        const extent = measureText(text, face);
+        const width = extent.width * fontSize;
+        const ascent = extent.ascent * fontSize;
+        const previousLine = lines.at(-1);
+        let top = 0;
+        if (previousLine && index === 0) top = getBottom(lines) + marginTop * fitScale;
+        if (previousLine && index > 0) {
+          top = Math.max(
+            previousLine.baselineY + lineAdvance - ascent,
+            getBottom(lines) + MIN_LINE_GAP * fontSize,
+          );
+        }
+        const x = anchorX - width * ANCHOR_FRACTIONS[anchor];
+        lines.push({
+          ...face,
+          text,
+          fontSize,
+          anchor,
+          anchorX,
+          baselineY: top + ascent,
+          bounds: { x, y: top, width, height: ascent + extent.descent * fontSize },
+          isReversed,
+          hasRules,
+        });
+      });
+  }
+  return lines;
+}
+
+function getBottom(lines: PlacedLine[]): number {
+  const bounds = lines.at(-1)?.bounds;
+  return bounds ? bounds.y + bounds.height : 0;
+}
