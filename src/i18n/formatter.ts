@@ -19,6 +19,8 @@ export interface Formatter {
   units: UnitSettings;
   /** `12.5`, without trailing zeros. Also the text to prefill a number field with. */
   formatNumber(value: number, maxDigitCount: number): string;
+  /** As `formatNumber`, and empty text for a missing value. */
+  formatOptionalNumber(value: number | null | undefined, maxDigitCount: number): string;
   /** `12.50` */
   formatFixed(value: number, digitCount: number): string;
   /** `12.5%` */
@@ -53,6 +55,8 @@ export function createFormatter(
   const formatter: Formatter = {
     units,
     formatNumber: (value, maxDigitCount) => formatDecimal(value, maxDigitCount, decimalSeparator),
+    formatOptionalNumber: (value, maxDigitCount) =>
+      typeof value === 'number' ? formatter.formatNumber(value, maxDigitCount) : '',
     formatFixed: (value, digitCount) => formatFixed(value, digitCount, decimalSeparator),
     formatPercent: percent => `${formatter.formatFixed(percent, 1)}%`,
     formatGravityValue: (sg, unit = units.gravityUnit) =>

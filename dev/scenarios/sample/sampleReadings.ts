@@ -21,12 +21,12 @@ function createReadings(batchId: SampleBatchId, rows: ReadingRow[]): Reading[] {
 export const sampleReadings: Reading[] = [
   ...createReadings('merlot', [
     [0, 1.094, 18, { ph: 3.45, taGL: 6.4 }],
-    [1, 1.091, 21],
-    [2, 1.078, 25],
-    [3, 1.06, 28, { ph: 3.48 }],
-    [4, 1.042, 27],
-    [5, 1.028, 26, { note: 'Cap is sinking' }],
-    [6, 1.018, 24, { ph: 3.52 }],
+    [1, 1.092, 21],
+    [2, 1.083, 25],
+    [3, 1.07, 28, { ph: 3.48 }],
+    [4, 1.057, 27],
+    [5, 1.046, 26, { note: 'Cap is sinking' }],
+    [6, 1.038, 24, { ph: 3.52 }],
   ]),
   ...createReadings('mead', [
     [0, 1.098, 20, { ph: 3.8 }],

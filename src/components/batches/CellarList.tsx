@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_GUTTER, spacing } from '../../constants/theme';
 import { BATCH_STATUSES, type Batch, type BatchStatus } from '../../domain/records/batch';
-import { matchesSearchQuery } from '../../domain/search';
+import { useBatchSearch } from '../../hooks/useBatchSearch';
 import { useTabBarClearance } from '../../hooks/useBottomInsets';
 import { EmptyState } from '../common/EmptyState';
 import { SectionHeader } from '../common/SectionHeader';
@@ -27,14 +27,8 @@ export function CellarList({ batches, searchQuery, header }: CellarListProps): R
   const list = useRef<FlashListRef<CellarItem>>(null);
   useScrollToTop(list);
 
-  const items = useMemo(() => {
-    const isMatch = ({ name, base, yeast, startDate, style }: Batch): boolean =>
-      matchesSearchQuery(
-        [name, base, yeast, startDate.slice(0, 4), t(`common.styles.${style}`)].join(' '),
-        searchQuery,
-      );
-    return groupByStatus(searchQuery === '' ? batches : batches.filter(isMatch));
-  }, [batches, searchQuery, t]);
+  const matches = useBatchSearch(batches, searchQuery);
+  const items = useMemo(() => groupByStatus(matches), [matches]);
 
   return (
     <FlashList

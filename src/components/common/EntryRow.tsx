@@ -11,17 +11,26 @@ interface EntryRowProps {
   figure?: string;
   figureCaption?: string;
   leading?: ReactNode;
+  /** Shown in a row that has no figure. Defaults to a chevron. */
+  trailing?: ReactNode;
   onPress(): void;
 }
 
 /** A ruled journal row, as the tabs of Batch Detail use. */
-export function EntryRow({ figure, figureCaption, ...rowProps }: EntryRowProps): ReactElement {
+export function EntryRow({
+  figure,
+  figureCaption,
+  trailing,
+  ...rowProps
+}: EntryRowProps): ReactElement {
   return (
     <View style={styles.rule}>
       <ListRow
         {...rowProps}
         trailing={
-          figure === undefined ? undefined : (
+          figure === undefined ? (
+            trailing
+          ) : (
             <View style={styles.figure}>
               <AppText variant="section" isTabular>
                 {figure}

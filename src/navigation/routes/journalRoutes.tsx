@@ -3,6 +3,8 @@ import type { BatchTab } from '../../components/batches/batchTabs';
 import { BatchDetailScreen } from '../../screens/batches/BatchDetailScreen';
 import { BatchFormScreen } from '../../screens/batches/BatchFormScreen';
 import { UnitsScreen } from '../../screens/more/UnitsScreen';
+import { LabTestFormScreen } from '../../screens/readings/LabTestFormScreen';
+import { ReadingFormScreen } from '../../screens/readings/ReadingFormScreen';
 import { FORM_OPTIONS, Stack } from '../stack';
 
 /** Values that a calculator hands to the reading form. */
@@ -26,6 +28,8 @@ export const journalRoutes: ReactElement = (
   <Stack.Group>
     <Stack.Screen name="BatchDetail" component={BatchDetailScreen} />
     <Stack.Screen name="BatchForm" component={BatchFormScreen} options={FORM_OPTIONS} />
+    <Stack.Screen name="ReadingForm" component={ReadingFormScreen} options={FORM_OPTIONS} />
+    <Stack.Screen name="LabTestForm" component={LabTestFormScreen} options={FORM_OPTIONS} />
     <Stack.Screen name="Units" component={UnitsScreen} />
   </Stack.Group>
 );

@@ -64,13 +64,25 @@ export function FieldMessage({
 
 const MIN_COLUMN_WIDTH = 104;
 
-/** Lays fields out in equal columns, which wrap on a narrow screen or with large text. */
-export function FieldRow({ children }: { children: ReactElement[] }): ReactElement {
+interface FieldRowProps {
+  /** Relative column widths. The default is 1 for each. */
+  weights?: number[];
+  children: ReactElement[];
+}
+
+/** Lays fields out in columns, which wrap on a narrow screen or with large text. */
+export function FieldRow({ weights = [], children }: FieldRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {children.map((field, index) => (
-        <View key={index} style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
+        <View
+          key={index}
+          style={[
+            styles.column,
+            { flexBasis: MIN_COLUMN_WIDTH * fontScale * (weights[index] ?? 1) },
+          ]}
+        >
           {field}
         </View>
       ))}

@@ -1,0 +1,52 @@
+import type { SecondSeries } from '../chart/chartLayout';
+import { countCalendarDays, MS_PER_DAY } from '../dates';
+import { convertFromCelsius, type TemperatureUnit } from '../units';
+import type { BatchHistory } from './batchHistory';
+import type { GravitySample } from './dailyGravity';
+
+export function createTemperatureSeries(
+  { readings }: BatchHistory,
+  unit: TemperatureUnit,
+): SecondSeries {
+  return {
+    samples: readings.flatMap(({ takenAt, tempC }) =>
+      tempC === null ? [] : { takenAt, value: convertFromCelsius(tempC, unit) },
+    ),
+    minSpan: 6,
+  };
+}
+
+/** Combines the pH of readings and lab tests. */
+export function createPhSeries({ readings, labTests }: BatchHistory): SecondSeries {
+  const samples = [...readings, ...labTests.map(({ testedAt, ph }) => ({ takenAt: testedAt, ph }))]
+    .flatMap(({ takenAt, ph }) => (ph === null ? [] : { takenAt, value: ph }))
+    .sort((first, second) => Date.parse(first.takenAt) - Date.parse(second.takenAt));
+  return { samples, minSpan: 0.4 };
+}
+
+const MIN_COMPARED_DAY_COUNT = 21;
+
+/**
+ * Moves `other`'s readings so that both batches start on the same day. Readings far beyond this
+ * batch's own are left out, since months of ageing would compress both fermentations.
+ */
+export function alignReadingsByDay(
+  other: BatchHistory,
+  { batch, readings }: BatchHistory,
+): GravitySample[] {
+  const offsetMs = countCalendarDays(other.batch.startDate, batch.startDate) * MS_PER_DAY;
+  const ownDayCount = countCalendarDays(
+    batch.startDate,
+    readings.at(-1)?.takenAt ?? batch.startDate,
+  );
+  const maxDayCount = Math.max(MIN_COMPARED_DAY_COUNT, ownDayCount * 2);
+  return other.readings
+    .filter(
+      ({ takenAt }, index) =>
+        index < 2 || countCalendarDays(other.batch.startDate, takenAt) <= maxDayCount,
+    )
+    .map(({ takenAt, sg }) => ({
+      takenAt: new Date(Date.parse(takenAt) + offsetMs).toISOString(),
+      sg,
+    }));
+}
