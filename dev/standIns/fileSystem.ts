@@ -28,6 +28,12 @@ export async function openBrowserFileSystem(): Promise<FakeFileSystem> {
   files.isLoaded = true;
 
   const fileSystem = createFakeFileSystem(files);
+  // A phone's file calls complete in a later task, which lets progress render between them.
+  const { appendFile } = fileSystem;
+  fileSystem.appendFile = async (...parameters) => {
+    await new Promise(resolve => setTimeout(resolve));
+    await appendFile(...parameters);
+  };
   const objectUrls = new WeakMap<Buffer, string>();
   fileSystem.getUri = path => {
     const content = files.get(path);

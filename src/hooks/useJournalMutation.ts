@@ -14,6 +14,7 @@ export function useJournalMutation<Input, Result>(
   const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
+    meta: { changesJournal: true },
     mutationFn: (input: Input) => write(services, input),
     onSettled: (_result, _error, input) => invalidateJournal(queryClient, getBatchId(input)),
   }).mutateAsync;

@@ -14,6 +14,24 @@ function getParentPath(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
 }
 
+/** The allocation that a content is a prefix of. Only the latest content can grow into it. */
+const allocations = new WeakMap<Buffer, Buffer>();
+
+/** Doubles the allocation when it is full, so that many appends take linear time. */
+function appendBytes(content: Buffer, bytes: Buffer): Buffer {
+  const byteCount = content.length + bytes.length;
+  let allocation = allocations.get(content);
+  allocations.delete(content);
+  if (!allocation || allocation.length < byteCount) {
+    allocation = Buffer.alloc(byteCount * 2);
+    allocation.set(content);
+  }
+  allocation.set(bytes, content.length);
+  const appendedContent = Buffer.from(allocation.buffer, allocation.byteOffset, byteCount);
+  allocations.set(appendedContent, allocation);
+  return appendedContent;
+}
+
 /** An in-memory file system that rejects wherever iOS or Android rejects. */
 export function createFakeFileSystem(files = new Map<string, Buffer>()): FakeFileSystem {
   const directories = new Set([
@@ -69,7 +87,7 @@ export function createFakeFileSystem(files = new Map<string, Buffer>()): FakeFil
     appendFile: async (path, content, encoding) =>
       setContent(
         path,
-        Buffer.concat([files.get(path) ?? Buffer.alloc(0), Buffer.from(content, encoding)]),
+        appendBytes(files.get(path) ?? Buffer.alloc(0), Buffer.from(content, encoding)),
       ),
     copyFile: async (sourcePath, destinationPath) => copyContent(sourcePath, destinationPath),
     moveFile: async (sourcePath, destinationPath) => {

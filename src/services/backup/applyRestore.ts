@@ -1,0 +1,68 @@
+import { insertJournalRecords } from '../../database/journalRepository';
+import { planRestore, type RestoreSummary } from '../../domain/backup/restorePlan';
+import type { AppServices } from '../appServices';
+import { getImagePath } from '../imageFiles';
+import {
+  convertAbortToResult,
+  removeTemporaryPaths,
+  reportProgress,
+  type OperationOptions,
+} from './operation';
+import { discardRestore, readStoredKeys, type PreparedRestore } from './prepareRestore';
+import { getStagedImagePath } from './stageBackup';
+
+export type ApplyRestoreResult =
+  { status: 'restored'; summary: RestoreSummary } | { status: 'cancelled' };
+
+/**
+ * Adds the missing images and records, all or none. The commit is the last step: images that a
+ * killed process moved before it have no record, so the launch cleanup removes them.
+ */
+export async function applyRestore(
+  services: AppServices,
+  restore: PreparedRestore,
+  options: OperationOptions,
+): Promise<ApplyRestoreResult> {
+  const { database, fileSystem, settings } = services;
+  const addedPaths: string[] = [];
+  let addedSuggestionKeys: string[] = [];
+
+  try {
+    return await database.transaction(async transaction => {
+      // The journal can have changed since the summary was shown.
+      const plan = planRestore(restore.manifest, await readStoredKeys(services, transaction));
+      const { summary, images } = plan;
+      const stepCount = Math.max(1, images.length + summary.recordTotals.toAdd);
+
+      for (const { fileName, token } of images) {
+        const path = getImagePath(fileSystem, fileName);
+        addedPaths.push(path);
+        await fileSystem.moveFile(getStagedImagePath(restore.directory, token), path);
+        reportProgress(options, addedPaths.length / stepCount);
+      }
+      await insertJournalRecords(transaction, plan.records, insertedRecordCount =>
+        reportProgress(options, (images.length + insertedRecordCount) / stepCount),
+      );
+      if (plan.dismissedSuggestions.length > 0) {
+        await settings.updateSettings(({ dismissedSuggestions }) => ({
+          dismissedSuggestions: [...dismissedSuggestions, ...plan.dismissedSuggestions],
+        }));
+        addedSuggestionKeys = plan.dismissedSuggestions;
+      }
+      return { status: 'restored', summary };
+    });
+  } catch (error) {
+    await removeTemporaryPaths(fileSystem, addedPaths);
+    await removeSuggestionKeys(services, new Set(addedSuggestionKeys));
+    return convertAbortToResult(error);
+  } finally {
+    await discardRestore(services, restore);
+  }
+}
+
+async function removeSuggestionKeys({ settings }: AppServices, keys: Set<string>): Promise<void> {
+  if (keys.size === 0) return;
+  await settings.updateSettings(({ dismissedSuggestions }) => ({
+    dismissedSuggestions: dismissedSuggestions.filter(key => !keys.has(key)),
+  }));
+}

@@ -1,0 +1,43 @@
+import { v4 as createUuid } from 'uuid';
+import type { FileSystem } from '../../device/fileSystem';
+
+export interface OperationOptions {
+  signal: AbortSignal;
+  /** `fraction` rises from 0 to 1. */
+  onProgress(fraction: number): void;
+}
+
+class OperationAbortedError extends Error {
+  constructor() {
+    super('The operation was aborted through its signal');
+    this.name = 'OperationAbortedError';
+  }
+}
+
+/** Reports `fraction`, or throws when the signal is aborted. Every step of an operation calls it. */
+export function reportProgress({ signal, onProgress }: OperationOptions, fraction: number): void {
+  if (signal.aborted) throw new OperationAbortedError();
+  onProgress(fraction);
+}
+
+/** Converts the error of `reportProgress` to a result, and rethrows every other error. */
+export function convertAbortToResult(error: unknown): { status: 'cancelled' } {
+  if (error instanceof OperationAbortedError) return { status: 'cancelled' };
+  throw error;
+}
+
+/** The parent of every work directory. The launch cleanup removes it. */
+export function getWorkRoot(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectory}/backup`;
+}
+
+export async function createWorkDirectory(fileSystem: FileSystem): Promise<string> {
+  const directory = `${getWorkRoot(fileSystem)}/${createUuid()}`;
+  await fileSystem.createDirectory(directory);
+  return directory;
+}
+
+/** A failed removal does not change the operation's result. The launch cleanup repeats it. */
+export async function removeTemporaryPaths(fileSystem: FileSystem, paths: string[]): Promise<void> {
+  await Promise.allSettled(paths.map(path => fileSystem.removePath(path)));
+}

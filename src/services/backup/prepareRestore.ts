@@ -1,0 +1,107 @@
+import { v4 as createUuid } from 'uuid';
+import type { Database } from '../../database/client';
+import { listReferencedImageNames } from '../../database/imageReferenceRepository';
+import { readLabelledBatchIds, readRecordIds } from '../../database/journalRepository';
+import { MAX_FILE_BYTE_COUNT, type BackupRejection } from '../../domain/backup/format';
+import type { BackupManifest } from '../../domain/backup/parseManifest';
+import { renameImages } from '../../domain/backup/renameImages';
+import {
+  listImageNames,
+  planRestore,
+  type RestoreSummary,
+  type StoredKeys,
+} from '../../domain/backup/restorePlan';
+import type { AppServices } from '../appServices';
+import { getImageDirectory, getImagePath } from '../imageFiles';
+import {
+  convertAbortToResult,
+  createWorkDirectory,
+  removeTemporaryPaths,
+  type OperationOptions,
+} from './operation';
+import { getStagedImagePath, stageBackup } from './stageBackup';
+
+/** A validated backup whose images are in `directory`. Apply it or discard it. */
+export interface PreparedRestore {
+  fileName: string;
+  directory: string;
+  manifest: BackupManifest;
+  summary: RestoreSummary;
+}
+
+export type PrepareRestoreResult =
+  { status: 'prepared'; restore: PreparedRestore } | { status: 'cancelled' | BackupRejection };
+
+/** Lets the user pick a file and validates it. It changes nothing outside the cache directory. */
+export async function prepareRestore(
+  services: AppServices,
+  options: OperationOptions,
+): Promise<PrepareRestoreResult> {
+  const { documents, fileSystem } = services;
+  const file = await documents.pickDocument({ maxByteCount: MAX_FILE_BYTE_COUNT });
+  if (file.status !== 'picked') return file;
+
+  let abandonedDirectories: string[] = [];
+  try {
+    const directory = await createWorkDirectory(fileSystem);
+    abandonedDirectories = [directory];
+    const staged = await stageBackup(fileSystem, file, directory, options);
+    if (staged.status !== 'parsed') return staged;
+
+    const stored = await services.database.transaction(transaction =>
+      readStoredKeys(services, transaction),
+    );
+    const manifest = await resolveNameCollisions(services, staged.manifest, directory, stored);
+    const { summary } = planRestore(manifest, stored);
+    if (options.signal.aborted) return { status: 'cancelled' };
+    abandonedDirectories = [];
+    return { status: 'prepared', restore: { fileName: file.name, directory, manifest, summary } };
+  } catch (error) {
+    return convertAbortToResult(error);
+  } finally {
+    await Promise.allSettled([
+      file.release(),
+      removeTemporaryPaths(fileSystem, abandonedDirectories),
+    ]);
+  }
+}
+
+export function discardRestore(
+  { fileSystem }: AppServices,
+  { directory }: PreparedRestore,
+): Promise<void> {
+  return removeTemporaryPaths(fileSystem, [directory]);
+}
+
+export async function readStoredKeys(
+  { fileSystem, settings }: AppServices,
+  transaction: Database,
+): Promise<StoredKeys> {
+  const imageDirectory = getImageDirectory(fileSystem);
+  await fileSystem.createDirectory(imageDirectory);
+  return {
+    recordIds: await readRecordIds(transaction),
+    labelledBatchIds: await readLabelledBatchIds(transaction),
+    referencedImageNames: new Set(await listReferencedImageNames(transaction)),
+    imageFileNames: new Set(await fileSystem.listNames(imageDirectory)),
+    dismissedSuggestions: new Set(settings.getSettings().dismissedSuggestions),
+  };
+}
+
+/** Renames each image of a missing record whose name belongs to a different file on the device. */
+async function resolveNameCollisions(
+  { fileSystem }: AppServices,
+  manifest: BackupManifest,
+  directory: string,
+  stored: StoredKeys,
+): Promise<BackupManifest> {
+  const newNames = new Map<string, string>();
+  for (const fileName of listImageNames(planRestore(manifest, stored).records)) {
+    const token = manifest.imageTokens.get(fileName);
+    if (token === undefined || !stored.imageFileNames.has(fileName)) continue;
+    const storedImage = await fileSystem.readFile(getImagePath(fileSystem, fileName), 'base64');
+    const stagedImage = await fileSystem.readFile(getStagedImagePath(directory, token), 'base64');
+    if (storedImage !== stagedImage) newNames.set(fileName, `${createUuid()}.jpg`);
+  }
+  return renameImages(manifest, newNames);
+}

@@ -1,0 +1,123 @@
+import { readJournalRecords } from '../../database/journalRepository';
+import type { FileSystem } from '../../device/fileSystem';
+import { getBase64Length } from '../../domain/backup/encoding';
+import {
+  MAX_FILE_BYTE_COUNT,
+  MAX_IMAGE_BYTE_COUNT,
+  MAX_MANIFEST_BYTE_COUNT,
+} from '../../domain/backup/format';
+import { listImageNames } from '../../domain/backup/restorePlan';
+import { BACKUP_SUFFIX, serializeImage, serializeRecords } from '../../domain/backup/serialize';
+import { convertToLocalDate } from '../../domain/dates';
+import type { AppServices } from '../appServices';
+import { getImagePath } from '../imageFiles';
+import { appendBytes } from './byteStreams';
+import {
+  convertAbortToResult,
+  createWorkDirectory,
+  removeTemporaryPaths,
+  reportProgress,
+  type OperationOptions,
+} from './operation';
+
+/** The manifest length that the reader adds for each image, rounded up. */
+const IMAGE_TOKEN_LENGTH = 16;
+
+export type SaveBackupResult =
+  | {
+      status: 'saved';
+      /** Referenced images that are missing from the device or above the size limit. */
+      omittedImageCount: number;
+    }
+  | { status: 'cancelled' | 'tooLarge' };
+
+interface BackupContent {
+  recordFragments: string[];
+  imageNames: string[];
+  omittedImageCount: number;
+  byteCount: number;
+  manifestByteCount: number;
+}
+
+/** Writes a backup and hands it to the system's save sheet. Storage failures reject. */
+export async function saveBackup(
+  services: AppServices,
+  options: OperationOptions,
+): Promise<SaveBackupResult> {
+  const exportedAt = services.clock.getNow().toISOString();
+  const content = await collectContent(services, exportedAt);
+  const isTooLarge =
+    content.byteCount > MAX_FILE_BYTE_COUNT || content.manifestByteCount > MAX_MANIFEST_BYTE_COUNT;
+  if (isTooLarge) return { status: 'tooLarge' };
+
+  const { fileSystem, documents, settings } = services;
+  const directory = await createWorkDirectory(fileSystem);
+  const path = `${directory}/demijohn-backup-${convertToLocalDate(exportedAt)}.json`;
+  try {
+    await writeContent(fileSystem, path, content, options);
+    const outcome = await documents.saveDocument({ path, mimeType: 'application/json' });
+    if (outcome === 'cancelled') return { status: 'cancelled' };
+  } catch (error) {
+    return convertAbortToResult(error);
+  } finally {
+    await removeTemporaryPaths(fileSystem, [directory]);
+  }
+
+  await settings.updateSettings({ lastBackupAt: exportedAt, unsavedChangesSince: null });
+  return { status: 'saved', omittedImageCount: content.omittedImageCount };
+}
+
+/** Takes the snapshot and computes the exact file size, without reading any image. */
+async function collectContent(
+  { database, fileSystem, settings }: AppServices,
+  exportedAt: string,
+): Promise<BackupContent> {
+  const records = await database.transaction(readJournalRecords);
+  const { dismissedSuggestions } = settings.getSettings();
+  const recordFragments = [...serializeRecords({ exportedAt, records, dismissedSuggestions })];
+
+  const referencedNames = listImageNames(records);
+  const imageNames: string[] = [];
+  let textLength = recordFragments.reduce((sum, text) => sum + text.length, BACKUP_SUFFIX.length);
+  let base64Length = 0;
+  for (const fileName of referencedNames) {
+    const path = getImagePath(fileSystem, fileName);
+    const byteCount = (await fileSystem.hasFile(path)) ? await fileSystem.getFileSize(path) : 0;
+    if (byteCount === 0 || byteCount > MAX_IMAGE_BYTE_COUNT) continue;
+    textLength += serializeImage(fileName, '', imageNames.length).length;
+    base64Length += getBase64Length(byteCount);
+    imageNames.push(fileName);
+  }
+
+  return {
+    recordFragments,
+    imageNames,
+    omittedImageCount: referencedNames.length - imageNames.length,
+    byteCount: textLength + base64Length,
+    manifestByteCount: textLength + imageNames.length * IMAGE_TOKEN_LENGTH,
+  };
+}
+
+async function writeContent(
+  fileSystem: FileSystem,
+  path: string,
+  { recordFragments, imageNames, byteCount }: BackupContent,
+  options: OperationOptions,
+): Promise<void> {
+  let writtenByteCount = 0;
+  async function appendText(text: string): Promise<void> {
+    await appendBytes(fileSystem, path, text);
+    writtenByteCount += text.length;
+    reportProgress(options, writtenByteCount / byteCount);
+  }
+
+  for (const fragment of recordFragments) await appendText(fragment);
+  for (const [index, fileName] of imageNames.entries()) {
+    const base64 = await fileSystem.readFile(getImagePath(fileSystem, fileName), 'base64');
+    await appendText(serializeImage(fileName, base64, index));
+  }
+  await appendText(BACKUP_SUFFIX);
+
+  const fileSize = await fileSystem.getFileSize(path);
+  if (fileSize !== byteCount) throw new Error(`${path} has ${fileSize} bytes, expected ${byteCount}`);
+}
