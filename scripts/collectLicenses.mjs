@@ -6,7 +6,11 @@ const FONT_LICENSE_DIRECTORY = 'src/assets/licenses';
 const OUTPUT_PATH = 'src/data/licenseNotices.json';
 
 /** Their dependencies are build tools, which do not ship. */
-const TOOLCHAIN_PACKAGES = new Set(['react-native', 'react-native-bootsplash', '@react-native-vector-icons/common']);
+const TOOLCHAIN_PACKAGES = new Set([
+  'react-native',
+  'react-native-bootsplash',
+  '@react-native-vector-icons/common',
+]);
 
 function readJson(path) {
   return JSON.parse(readFileSync(path, 'utf8'));
@@ -52,7 +56,12 @@ function indexParagraphs(entries) {
     ...entry,
     paragraphIndexes: text
       .split(/\n\s*\n/)
-      .map(paragraph => paragraph.replace(/[-=]{4,}/g, '').replace(/\s+/g, ' ').trim())
+      .map(paragraph =>
+        paragraph
+          .replace(/[-=]{4,}/g, '')
+          .replace(/\s+/g, ' ')
+          .trim(),
+      )
       .filter(Boolean)
       .map(paragraph => {
         if (!paragraphs.includes(paragraph)) paragraphs.push(paragraph);

@@ -3,7 +3,7 @@ import { useServices } from '../context/ServicesContext';
 import type { BackupRejection } from '../domain/backup/format';
 import type { RestoreSummary } from '../domain/backup/restorePlan';
 import { applyRestore } from '../services/backup/applyRestore';
-import type { OperationOptions } from '../services/backup/operation';
+import { OperationAbortedError, type OperationOptions } from '../services/backup/operation';
 import {
   discardRestore,
   prepareRestore,
@@ -21,7 +21,7 @@ export type BackupOutcome =
 
 export type BackupState =
   | { step: 'overview'; outcome?: BackupOutcome }
-  | { step: 'working'; operation: BackupOperation; percent: number }
+  | { step: 'working'; operation: BackupOperation; percent: number; isCancelling?: boolean }
   | { step: 'review'; restore: PreparedRestore };
 
 export interface BackupFlow {
@@ -64,7 +64,11 @@ export function useBackupFlow(): BackupFlow {
     }
 
     void getNextState({ signal: controller.signal, onProgress })
-      .catch(() => createOutcomeState({ type: 'failed', reason: `${operation}Failed` }))
+      .catch(error =>
+        error instanceof OperationAbortedError
+          ? OVERVIEW
+          : createOutcomeState({ type: 'failed', reason: `${operation}Failed` }),
+      )
       .then(nextState => {
         runningOperation.current = null;
         setState(nextState);
@@ -92,14 +96,16 @@ export function useBackupFlow(): BackupFlow {
       }),
     confirmRestore: restore =>
       runOperation('restore', async options => {
-        const result = await applyMutation({ restore, options });
-        if (result.status === 'cancelled') return OVERVIEW;
+        const summary = await applyMutation({ restore, options });
         services.haptics.playLightImpact();
-        return createOutcomeState({ type: 'restored', summary: result.summary });
+        return createOutcomeState({ type: 'restored', summary });
       }),
     cancel: () => {
       if (runningOperation.current) {
         runningOperation.current.abort();
+        setState(current =>
+          current.step === 'working' ? { ...current, isCancelling: true } : current,
+        );
       } else if (state.step === 'review') {
         void discardRestore(services, state.restore);
         setState(OVERVIEW);

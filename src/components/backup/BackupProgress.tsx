@@ -14,6 +14,7 @@ import { Vessel } from '../illustrations/Vessel';
 interface BackupProgressProps {
   operation: BackupOperation;
   percent: number;
+  isCancelling: boolean;
   onCancel(): void;
 }
 
@@ -21,6 +22,7 @@ interface BackupProgressProps {
 export function BackupProgress({
   operation,
   percent,
+  isCancelling,
   onCancel,
 }: BackupProgressProps): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +38,12 @@ export function BackupProgress({
             </AppText>
             <ProgressBar fraction={percent / 100} label={title} />
           </View>
-          <Button variant="neutral" label={t('common.actions.cancel')} onPress={onCancel} />
+          <Button
+            variant="neutral"
+            isBusy={isCancelling}
+            label={t('common.actions.cancel')}
+            onPress={onCancel}
+          />
         </>
       }
     >

@@ -61,7 +61,8 @@ function JournalCounts(): ReactElement {
       </Notice>
     );
   }
-  const entryCount = counts && sumOverRecordTypes(type => counts[type]) - counts.batches - counts.photos;
+  const entryCount =
+    counts && sumOverRecordTypes(type => counts[type]) - counts.batches - counts.photos;
   return (
     <StatRow
       statistics={[

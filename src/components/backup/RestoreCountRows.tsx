@@ -43,7 +43,12 @@ export function RestoreCountRows({ counts }: Pick<RestoreSummary, 'counts'>): Re
           invalid > 0 && t('backup.review.invalidCount', { number: invalid }),
         );
         return (
-          <View key={type} accessible role="group" aria-label={`${title}, ${toAddText}, ${description}`}>
+          <View
+            key={type}
+            accessible
+            role="group"
+            aria-label={`${title}, ${toAddText}, ${description}`}
+          >
             <ListRow
               icon={ICONS[type]}
               title={title}

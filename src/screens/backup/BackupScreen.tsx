@@ -8,15 +8,21 @@ import { useBackupFlow } from '../../hooks/useBackupFlow';
 export function BackupScreen(): ReactElement {
   const { state, startSave, startRestore, confirmRestore, cancel } = useBackupFlow();
 
-  // Back returns to the overview first, so an operation never ends without its result being shown.
-  usePreventRemove(state.step !== 'overview', cancel);
+  // Back acts as Cancel. A second Back leaves while a system call delays the cancellation.
+  const isCancelling = state.step === 'working' && state.isCancelling === true;
+  usePreventRemove(state.step !== 'overview' && !isCancelling, cancel);
 
   switch (state.step) {
     case 'overview':
       return <BackupOverview outcome={state.outcome} onSave={startSave} onRestore={startRestore} />;
     case 'working':
       return (
-        <BackupProgress operation={state.operation} percent={state.percent} onCancel={cancel} />
+        <BackupProgress
+          operation={state.operation}
+          percent={state.percent}
+          isCancelling={isCancelling}
+          onCancel={cancel}
+        />
       );
     case 'review':
       return (

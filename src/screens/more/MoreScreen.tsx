@@ -24,7 +24,7 @@ export function MoreScreen(): ReactElement {
           icon="calculator-outline"
           title={t('more.calculators.title')}
           description={t('more.calculators.description')}
-          onPress={() => navigation.navigate('Calculators', {})}
+          onPress={() => navigation.navigate('Calculators')}
         />
       </RowGroup>
       {isDue && <BackupNudge lastBackupAt={lastBackupAt} />}

@@ -2,27 +2,20 @@ import { insertJournalRecords } from '../../database/journalRepository';
 import { planRestore, type RestoreSummary } from '../../domain/backup/restorePlan';
 import type { AppServices } from '../appServices';
 import { getImagePath } from '../imageFiles';
-import {
-  convertAbortToResult,
-  removeTemporaryPaths,
-  reportProgress,
-  type OperationOptions,
-} from './operation';
+import { removeTemporaryPaths, reportProgress, type OperationOptions } from './operation';
 import { discardRestore, readStoredKeys, type PreparedRestore } from './prepareRestore';
 import { getStagedImagePath } from './stageBackup';
 
-export type ApplyRestoreResult =
-  { status: 'restored'; summary: RestoreSummary } | { status: 'cancelled' };
-
 /**
  * Adds the missing images and records, all or none. The commit is the last step: images that a
- * killed process moved before it have no record, so the launch cleanup removes them.
+ * killed process moved before it have no record, so the launch cleanup removes them. A
+ * failure or an abort rejects.
  */
 export async function applyRestore(
   services: AppServices,
   restore: PreparedRestore,
   options: OperationOptions,
-): Promise<ApplyRestoreResult> {
+): Promise<RestoreSummary> {
   const { database, fileSystem, settings } = services;
   const addedPaths: string[] = [];
   let addedSuggestionKeys: string[] = [];
@@ -49,12 +42,12 @@ export async function applyRestore(
         }));
         addedSuggestionKeys = plan.dismissedSuggestions;
       }
-      return { status: 'restored', summary };
+      return summary;
     });
   } catch (error) {
     await removeTemporaryPaths(fileSystem, addedPaths);
     await removeSuggestionKeys(services, new Set(addedSuggestionKeys));
-    return convertAbortToResult(error);
+    throw error;
   } finally {
     await discardRestore(services, restore);
   }

@@ -7,7 +7,7 @@ export interface OperationOptions {
   onProgress(fraction: number): void;
 }
 
-class OperationAbortedError extends Error {
+export class OperationAbortedError extends Error {
   constructor() {
     super('The operation was aborted through its signal');
     this.name = 'OperationAbortedError';
@@ -18,12 +18,6 @@ class OperationAbortedError extends Error {
 export function reportProgress({ signal, onProgress }: OperationOptions, fraction: number): void {
   if (signal.aborted) throw new OperationAbortedError();
   onProgress(fraction);
-}
-
-/** Converts the error of `reportProgress` to a result, and rethrows every other error. */
-export function convertAbortToResult(error: unknown): { status: 'cancelled' } {
-  if (error instanceof OperationAbortedError) return { status: 'cancelled' };
-  throw error;
 }
 
 /** The parent of every work directory. The launch cleanup removes it. */

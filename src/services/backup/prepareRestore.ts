@@ -14,12 +14,15 @@ import {
 import type { AppServices } from '../appServices';
 import { getImageDirectory, getImagePath } from '../imageFiles';
 import {
-  convertAbortToResult,
+  reportProgress,
   createWorkDirectory,
   removeTemporaryPaths,
   type OperationOptions,
 } from './operation';
 import { getStagedImagePath, stageBackup } from './stageBackup';
+
+/** Android parses a path as a URI, and iOS can list an accented name in another normal form. */
+const PORTABLE_NAME_PATTERN = /^[\w.-]+$/;
 
 /** A validated backup whose images are in `directory`. Apply it or discard it. */
 export interface PreparedRestore {
@@ -51,13 +54,11 @@ export async function prepareRestore(
     const stored = await services.database.transaction(transaction =>
       readStoredKeys(services, transaction),
     );
-    const manifest = await resolveNameCollisions(services, staged.manifest, directory, stored);
+    const manifest = await replaceUnusableNames(services, staged.manifest, directory, stored);
     const { summary } = planRestore(manifest, stored);
-    if (options.signal.aborted) return { status: 'cancelled' };
+    reportProgress(options, 1);
     abandonedDirectories = [];
     return { status: 'prepared', restore: { fileName: file.name, directory, manifest, summary } };
-  } catch (error) {
-    return convertAbortToResult(error);
   } finally {
     await Promise.allSettled([
       file.release(),
@@ -88,20 +89,25 @@ export async function readStoredKeys(
   };
 }
 
-/** Renames each image of a missing record whose name belongs to a different file on the device. */
-async function resolveNameCollisions(
+/** Renames each image of a missing record whose name is not portable or belongs to another file. */
+async function replaceUnusableNames(
   { fileSystem }: AppServices,
   manifest: BackupManifest,
   directory: string,
   stored: StoredKeys,
 ): Promise<BackupManifest> {
+  async function isNameUsable(fileName: string, token: string): Promise<boolean> {
+    if (!stored.imageFileNames.has(fileName)) return PORTABLE_NAME_PATTERN.test(fileName);
+    const storedImage = await fileSystem.readFile(getImagePath(fileSystem, fileName), 'base64');
+    const stagedImage = await fileSystem.readFile(getStagedImagePath(directory, token), 'base64');
+    return storedImage === stagedImage;
+  }
+
   const newNames = new Map<string, string>();
   for (const fileName of listImageNames(planRestore(manifest, stored).records)) {
     const token = manifest.imageTokens.get(fileName);
-    if (token === undefined || !stored.imageFileNames.has(fileName)) continue;
-    const storedImage = await fileSystem.readFile(getImagePath(fileSystem, fileName), 'base64');
-    const stagedImage = await fileSystem.readFile(getStagedImagePath(directory, token), 'base64');
-    if (storedImage !== stagedImage) newNames.set(fileName, `${createUuid()}.jpg`);
+    if (token === undefined || (await isNameUsable(fileName, token))) continue;
+    newNames.set(fileName, `${createUuid()}.jpg`);
   }
   return renameImages(manifest, newNames);
 }

@@ -13,7 +13,6 @@ import type { AppServices } from '../appServices';
 import { getImagePath } from '../imageFiles';
 import { appendBytes } from './byteStreams';
 import {
-  convertAbortToResult,
   createWorkDirectory,
   removeTemporaryPaths,
   reportProgress,
@@ -39,7 +38,7 @@ interface BackupContent {
   manifestByteCount: number;
 }
 
-/** Writes a backup and hands it to the system's save sheet. Storage failures reject. */
+/** Writes a backup and hands it to the system's save sheet. A failure or an abort rejects. */
 export async function saveBackup(
   services: AppServices,
   options: OperationOptions,
@@ -57,8 +56,6 @@ export async function saveBackup(
     await writeContent(fileSystem, path, content, options);
     const outcome = await documents.saveDocument({ path, mimeType: 'application/json' });
     if (outcome === 'cancelled') return { status: 'cancelled' };
-  } catch (error) {
-    return convertAbortToResult(error);
   } finally {
     await removeTemporaryPaths(fileSystem, [directory]);
   }
@@ -119,5 +116,6 @@ async function writeContent(
   await appendText(BACKUP_SUFFIX);
 
   const fileSize = await fileSystem.getFileSize(path);
-  if (fileSize !== byteCount) throw new Error(`${path} has ${fileSize} bytes, expected ${byteCount}`);
+  if (fileSize !== byteCount)
+    throw new Error(`${path} has ${fileSize} bytes, expected ${byteCount}`);
 }
