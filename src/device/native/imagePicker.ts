@@ -1,4 +1,3 @@
-import { unlink } from '@dr.pogodin/react-native-fs';
 import { Image, Platform } from 'react-native';
 import {
   launchCamera,
@@ -9,6 +8,7 @@ import {
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import PhotoManipulator from 'react-native-photo-manipulator';
 import { JPEG_QUALITY, MAX_IMAGE_SIZE, THUMBNAIL_SIZE, type ImagePicker } from '../imagePicker';
+import { convertUriToPath, nativeFileSystem as fileSystem } from './fileSystem';
 
 /** A `quality` below 1 forces re-encoding, which drops EXIF data, including GPS. */
 const PICKER_OPTIONS: OptionsCommon = {
@@ -41,7 +41,7 @@ export const nativeImagePicker: ImagePicker = {
   },
 
   createThumbnail: async imagePath => {
-    const uri = `file://${imagePath.split('/').map(encodeURIComponent).join('/')}`;
+    const uri = fileSystem.getUri(imagePath);
     const { width, height } = await Image.getSize(uri);
     const side = Math.min(width, height);
     const cropRegion = {
@@ -84,9 +84,5 @@ async function prepareAsset({ uri, type }: Asset): Promise<string> {
 }
 
 async function removeFiles(paths: string[]): Promise<void> {
-  await Promise.allSettled(paths.map(path => unlink(path)));
-}
-
-function convertUriToPath(uri: string): string {
-  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
+  await Promise.allSettled(paths.map(path => fileSystem.removePath(path)));
 }
