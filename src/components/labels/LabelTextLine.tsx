@@ -29,8 +29,6 @@ export function LabelTextLine({
         fontFamily={LABEL_FONTS[line.fontId].family}
         fontSize={fontSize}
         letterSpacing={letterSpacing}
-        // Platforms choose different ligatures, and the metrics cover single glyphs only.
-        fontVariantLigatures="none"
         fill={color}
       >
         {line.text}

@@ -8,6 +8,10 @@ const SHRINK_FACTOR = 0.96;
 const MIN_WORD_SCALE = 0.5;
 /** The minimum space between one line's descenders and the next line's ascenders, in em. */
 const MIN_LINE_GAP = 0.06;
+/** Any spacing turns off optional ligatures, which differ by platform and have no metrics. In em. */
+const MIN_LETTER_SPACING = 0.002;
+/** Small text and margins are scaled by this power of the title's scale, so they shrink less. */
+const SMALL_TEXT_SCALE_EXPONENT = 0.55;
 const SMALL_TEXT_LINE_HEIGHT_FACTOR = 1.16;
 
 export type TextAnchor = 'start' | 'middle' | 'end';
@@ -78,13 +82,14 @@ function stackBlocks(
 ): PlacedLine[] {
   const lines: PlacedLine[] = [];
   const anchorX = box.x + box.width * ANCHOR_FRACTIONS[anchor];
+  const smallTextScale = fitScale ** SMALL_TEXT_SCALE_EXPONENT;
 
   for (const block of blocks) {
-    const { fontId, letterSpacing = 0, marginTop = 0, isTitle, hasRules = false } = block;
+    const { fontId, letterSpacing = MIN_LETTER_SPACING, marginTop = 0, isTitle, hasRules = false } = block;
     const face = { fontId, letterSpacing };
     const paragraphs = splitParagraphs(block.text);
     const { sizeFactor, lineHeight } = LABEL_FONTS[fontId];
-    const scaledSize = block.size * sizeFactor * textScale * (isTitle ? fitScale : fitScale ** 0.6);
+    const scaledSize = block.size * sizeFactor * textScale * (isTitle ? fitScale : smallTextScale);
     // The widest word gets 1 unit of slack, so that rounding cannot split it.
     const unbrokenSize = (box.width - 1) / measureWidestWord(paragraphs.flat(), face);
     const fontSize = Math.min(scaledSize, Math.max(unbrokenSize, block.size * MIN_WORD_SCALE));
@@ -98,7 +103,7 @@ function stackBlocks(
         const ascent = extent.ascent * fontSize;
         const previousLine = lines.at(-1);
         let top = 0;
-        if (previousLine && index === 0) top = getBottom(lines) + marginTop * fitScale;
+        if (previousLine && index === 0) top = getBottom(lines) + marginTop * smallTextScale;
         if (previousLine && index > 0) {
           top = Math.max(
             previousLine.baselineY + lineAdvance - ascent,

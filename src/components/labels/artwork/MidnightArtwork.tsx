@@ -4,10 +4,10 @@ import { getPolarPoint } from '../../../domain/labels/geometry';
 import { listSteps, MIRROR_TRANSFORM, Star, type ArtworkProps } from './shapes';
 
 const MOON_CENTER = { x: 500, y: 325 };
-const CRESCENT = 'M528 219A110 110 0 1 0 604 362A92 92 0 0 1 528 219Z';
+const CRESCENT = 'M500 215A110 110 0 1 0 595 380A95.3 95.3 0 0 1 500 215Z';
 const HALO_DOTS = listSteps(48, 0, 7.5).map(angle => getPolarPoint(MOON_CENTER, 160, angle));
 const SKY_STARS = [
-  { x: 560, y: 295, radius: 26 },
+  { x: 552, y: 296, radius: 32 },
   { x: 250, y: 350, radius: 28 },
   { x: 190, y: 470, radius: 14 },
   { x: 305, y: 240, radius: 13 },

@@ -3,7 +3,6 @@ import {
   createDetailBlocks,
   createNoteBlock,
   createTitleBlock,
-  createVintageBlock,
   type LabelTemplate,
 } from './template';
 
@@ -28,7 +27,7 @@ export const modernTemplate: LabelTemplate = {
     {
       box: { x: 700, y: 1040, width: 220, height: 105 },
       anchor: 'end',
-      blocks: [{ ...createVintageBlock(content, 'josefinSans'), size: 84, letterSpacing: 0 }],
+      blocks: [{ text: content.vintage, fontId: 'josefinSans', size: 84 }],
     },
   ],
 };
