@@ -67,5 +67,5 @@ export function UpgradeScreen({ route, navigation }: ScreenProps<'Upgrade'>): Re
 
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-start', paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
-  introduction: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
+  introduction: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
 });
