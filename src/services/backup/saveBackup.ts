@@ -33,7 +33,7 @@ export type SaveBackupResult =
 interface BackupContent {
   recordFragments: string[];
   imageNames: string[];
-  omittedImageCount: number;
+  referencedImageCount: number;
   byteCount: number;
   manifestByteCount: number;
 }
@@ -52,8 +52,9 @@ export async function saveBackup(
   const { fileSystem, documents, settings } = services;
   const directory = await createWorkDirectory(fileSystem);
   const path = `${directory}/demijohn-backup-${convertToLocalDate(exportedAt)}.json`;
+  let writtenImageCount: number;
   try {
-    await writeContent(fileSystem, path, content, options);
+    writtenImageCount = await writeContent(fileSystem, path, content, options);
     const outcome = await documents.saveDocument({ path, mimeType: 'application/json' });
     if (outcome === 'cancelled') return { status: 'cancelled' };
   } finally {
@@ -61,7 +62,7 @@ export async function saveBackup(
   }
 
   await settings.updateSettings({ lastBackupAt: exportedAt, unsavedChangesSince: null });
-  return { status: 'saved', omittedImageCount: content.omittedImageCount };
+  return { status: 'saved', omittedImageCount: content.referencedImageCount - writtenImageCount };
 }
 
 /** Takes the snapshot and computes the exact file size, without reading any image. */
@@ -78,9 +79,8 @@ async function collectContent(
   let textLength = recordFragments.reduce((sum, text) => sum + text.length, BACKUP_SUFFIX.length);
   let base64Length = 0;
   for (const fileName of referencedNames) {
-    const path = getImagePath(fileSystem, fileName);
-    const byteCount = (await fileSystem.hasFile(path)) ? await fileSystem.getFileSize(path) : 0;
-    if (byteCount === 0 || byteCount > MAX_IMAGE_BYTE_COUNT) continue;
+    const byteCount = await accessImage(fileSystem, fileName, fileSystem.getFileSize);
+    if (!byteCount || byteCount > MAX_IMAGE_BYTE_COUNT) continue;
     textLength += serializeImage(fileName, '', imageNames.length).length;
     base64Length += getBase64Length(byteCount);
     imageNames.push(fileName);
@@ -89,18 +89,19 @@ async function collectContent(
   return {
     recordFragments,
     imageNames,
-    omittedImageCount: referencedNames.length - imageNames.length,
+    referencedImageCount: referencedNames.length,
     byteCount: textLength + base64Length,
     manifestByteCount: textLength + imageNames.length * IMAGE_TOKEN_LENGTH,
   };
 }
 
+/** Returns the number of images written. */
 async function writeContent(
   fileSystem: FileSystem,
   path: string,
   { recordFragments, imageNames, byteCount }: BackupContent,
   options: OperationOptions,
-): Promise<void> {
+): Promise<number> {
   let writtenByteCount = 0;
   async function appendText(text: string): Promise<void> {
     await appendBytes(fileSystem, path, text);
@@ -109,13 +110,33 @@ async function writeContent(
   }
 
   for (const fragment of recordFragments) await appendText(fragment);
-  for (const [index, fileName] of imageNames.entries()) {
-    const base64 = await fileSystem.readFile(getImagePath(fileSystem, fileName), 'base64');
-    await appendText(serializeImage(fileName, base64, index));
+  let imageCount = 0;
+  for (const fileName of imageNames) {
+    const base64 = await accessImage(fileSystem, fileName, imagePath => fileSystem.readFile(imagePath, 'base64'));
+    if (base64 === null) continue;
+    await appendText(serializeImage(fileName, base64, imageCount));
+    imageCount += 1;
   }
   await appendText(BACKUP_SUFFIX);
 
   const fileSize = await fileSystem.getFileSize(path);
-  if (fileSize !== byteCount)
-    throw new Error(`${path} has ${fileSize} bytes, expected ${byteCount}`);
+  if (fileSize !== writtenByteCount) {
+    throw new Error(`${path} has ${fileSize} bytes, expected ${writtenByteCount}`);
+  }
+  return imageCount;
+}
+
+/** Returns null for a file that is missing, which includes one deleted since the snapshot. */
+async function accessImage<Result>(
+  fileSystem: FileSystem,
+  fileName: string,
+  access: (path: string) => Promise<Result>,
+): Promise<Result | null> {
+  const path = getImagePath(fileSystem, fileName);
+  try {
+    return await access(path);
+  } catch (error) {
+    if (await fileSystem.hasFile(path)) throw error;
+    return null;
+  }
 }
