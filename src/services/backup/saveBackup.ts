@@ -112,7 +112,9 @@ async function writeContent(
   for (const fragment of recordFragments) await appendText(fragment);
   let imageCount = 0;
   for (const fileName of imageNames) {
-    const base64 = await accessImage(fileSystem, fileName, imagePath => fileSystem.readFile(imagePath, 'base64'));
+    const base64 = await accessImage(fileSystem, fileName, imagePath =>
+      fileSystem.readFile(imagePath, 'base64'),
+    );
     if (base64 === null) continue;
     await appendText(serializeImage(fileName, base64, imageCount));
     imageCount += 1;
