@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import type { CalculatorId } from '../../domain/contentIds';
+import { CalculatorListScreen } from '../../screens/calculators/CalculatorListScreen';
+import { CalculatorScreen } from '../../screens/calculators/CalculatorScreen';
 import { Stack } from '../stack';
 
 export type CalculatorParamList = {
@@ -7,4 +9,9 @@ export type CalculatorParamList = {
   Calculator: { calculatorId: CalculatorId; batchId?: string };
 };
 
-export const calculatorRoutes: ReactElement = <Stack.Group>{null}</Stack.Group>;
+export const calculatorRoutes: ReactElement = (
+  <Stack.Group>
+    <Stack.Screen name="Calculators" component={CalculatorListScreen} />
+    <Stack.Screen name="Calculator" component={CalculatorScreen} />
+  </Stack.Group>
+);

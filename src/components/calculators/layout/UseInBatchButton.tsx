@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDialogs } from '../../../context/DialogContext';
+import type { BatchFacts } from '../../../domain/calculators/batchFacts';
+import type { CalculatorContext } from '../../../hooks/calculatorFieldFactory';
+import { useLoadBatchFacts } from '../../../hooks/useLoadBatchFacts';
+import { Button } from '../../common/Button';
+import { BatchPicker } from './BatchPicker';
+import { listPresentItems, type BatchEntry, type Outcome } from './outcome';
+
+/** A dose for a volume that differs from the batch's by more than this share needs confirmation. */
+const VOLUME_TOLERANCE = 0.1;
+
+interface UseInBatchButtonProps {
+  context: CalculatorContext;
+  /** The outcome on the screen. */
+  outcome: Outcome | null;
+  /** Recalculates the same inputs against another batch's limits. */
+  getOutcomeForBatch(facts: BatchFacts): Outcome | null;
+  onSelectBatch(batchId: string): void;
+}
+
+export function UseInBatchButton({
+  context,
+  outcome,
+  getOutcomeForBatch,
+  onSelectBatch,
+}: UseInBatchButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm } = useDialogs();
+  const loadBatchFacts = useLoadBatchFacts();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+
+  function openEntryForm(batchId: string, entry: BatchEntry): void {
+    if (entry.type === 'bottling') navigation.navigate('BottleForm', { batchId });
+    if (entry.type === 'reading') {
+      navigation.navigate('ReadingForm', { batchId, prefill: entry.prefill });
+    }
+    if (entry.type === 'addition') {
+      navigation.navigate('AdditionForm', { batchId, prefill: entry.prefill });
+    }
+  }
+
+  function describeVolumeMismatch(entry: BatchEntry, { volumeL }: BatchFacts): string | null {
+    if (entry.type !== 'addition' || volumeL === null) return null;
+    if (Math.abs(entry.volumeL - volumeL) <= volumeL * VOLUME_TOLERANCE) return null;
+    return t('calculators.send.volumeMismatch', {
+      calculated: context.formatter.formatVolume(entry.volumeL),
+      actual: context.formatter.formatVolume(volumeL),
+    });
+  }
+
+  async function sendToBatch(facts: BatchFacts): Promise<void> {
+    const { id, name } = facts.batch;
+    const batchOutcome = getOutcomeForBatch(facts);
+    if (!batchOutcome || outcome?.status !== 'answer') return;
+
+    if (batchOutcome.status === 'refusal') {
+      const { title, message } = batchOutcome;
+      const confirmLabel = t('calculators.send.recalculate');
+      if (await confirm({ title, message, confirmLabel })) onSelectBatch(id);
+      return;
+    }
+
+    const shownWarnings = listPresentItems(outcome.warnings);
+    const concerns = listPresentItems([
+      describeVolumeMismatch(batchOutcome.entry, facts),
+      batchOutcome.value !== outcome.value &&
+        t('calculators.send.amountChanged', { value: batchOutcome.value }),
+      ...listPresentItems(batchOutcome.warnings).filter(text => !shownWarnings.includes(text)),
+    ]);
+    const isConfirmed =
+      concerns.length === 0 ||
+      (await confirm({
+        title: t('calculators.send.confirmTitle', { name }),
+        message: concerns.join('\n\n'),
+        confirmLabel: t('calculators.send.confirm'),
+      }));
+    if (isConfirmed) openEntryForm(id, batchOutcome.entry);
+  }
+
+  function handlePress(): void {
+    Keyboard.dismiss();
+    if (context.facts) void sendToBatch(context.facts);
+    else setIsPickerVisible(true);
+  }
+
+  async function handleSelect(batchId: string | undefined): Promise<void> {
+    const facts = batchId && (await loadBatchFacts(batchId));
+    if (facts) await sendToBatch(facts);
+  }
+
+  return (
+    <>
+      <Button
+        label={t('calculators.send.title')}
+        isDisabled={outcome?.status !== 'answer'}
+        onPress={handlePress}
+      />
+      <BatchPicker
+        isVisible={isPickerVisible}
+        title={t('calculators.send.pickerTitle')}
+        onSelect={handleSelect}
+        onRequestClose={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}
