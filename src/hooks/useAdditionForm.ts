@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useRef } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
@@ -98,21 +99,14 @@ export function useAdditionForm({ batchId, addition, prefill }: AdditionFormSour
     form.setValue('unit', lastDefaultUnit.current, { shouldDirty: true });
   }
 
-  const updateCategory = useEffectEvent((text: string) =>
-    applyCategory(resolveCategory(text, lastAssignment.current)),
-  );
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        name: 'ingredient',
-        formState: { values: true },
-        callback: ({ values, name, type }) => {
-          if (name === 'ingredient' && type === 'change') updateCategory(values.ingredient);
-        },
-      }),
-    [subscribe],
-  );
+  useController({
+    control: form.control,
+    name: 'ingredient',
+    rules: {
+      onChange: () =>
+        applyCategory(resolveCategory(form.getValues('ingredient'), lastAssignment.current)),
+    },
+  });
 
   function assignCategory(assignment: CategorizedIngredient): void {
     lastAssignment.current = assignment;
