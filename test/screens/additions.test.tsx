@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { additions } from '../../src/database/schema';
-import { buildAddition, getDaysAgo } from '../factories';
+import { BatchDetailScreen } from '../../src/screens/batches/BatchDetailScreen';
+import { BATCH_ID, buildAddition, getDaysAgo } from '../factories';
 import { US_LOCALE } from '../fakeDevice';
 import { WRITE_STATEMENT_PATTERN } from '../fakes/sqlDriver';
 import { enterText, pressButton, pressRadio } from '../renderApp';
@@ -148,6 +149,30 @@ describe('categories', () => {
     await pressButton('Save addition');
 
     expect(await listAdditions(services)).toMatchObject([{ category: 'water', abvPercent: null }]);
+  });
+});
+
+describe('prefill', () => {
+  async function openPrefilledAddition(prefill) {
+    const services = await renderBatchTab('Additions');
+    const { navigation } = screen.UNSAFE_getByType(BatchDetailScreen).props;
+    await act(async () => navigation.navigate('AdditionForm', { batchId: BATCH_ID, prefill }));
+    return services;
+  }
+
+  test.each([1.23456, 0.000412345])('the amount %d saves without edits', async amount => {
+    const prefill = { ingredient: 'Dose', amount, unit: 'oz', category: 'sulfite', note: 'pH 3.4' };
+    const services = await openPrefilledAddition(prefill);
+
+    await pressButton('Save addition');
+
+    expect(await listAdditions(services)).toMatchObject([prefill]);
+  });
+
+  test('an ingredient without a category implies its category', async () => {
+    await openPrefilledAddition({ ingredient: 'Honey' });
+
+    expectCategory('Sugar');
   });
 });
 
