@@ -4,6 +4,7 @@ import { countRecords, hasOpenQuestion, type CsvAnswers } from '../../domain/csv
 import type { Batch } from '../../domain/records/batch';
 import type { CsvPreview } from '../../services/csvImport';
 import { EmptyState } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
 import { IssueList } from './IssueList';
 import { PreviewSummary } from './PreviewSummary';
 import { QuestionCard } from './QuestionCard';
@@ -62,6 +63,7 @@ export function PreviewContent({
       )}
       <IssueList title={t('csv.issues.skippedTitle')} issues={preview.skippedRows} />
       <IssueList title={t('csv.issues.ignoredTitle')} issues={preview.ignoredValues} />
+{preview.unusedHeaders.length > 0 && (<Notice tone="neutral" message={t('csv.preview.unusedColumns', { names: preview.unusedHeaders.join(', ') })} />)}
     </>
   );
 }

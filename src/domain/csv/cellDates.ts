@@ -35,6 +35,8 @@ const MONTH_NAME_DAY_PATTERN =
   /^([a-z]{3})[a-z]*[-/.\s]*(\d\d?)(?:st|nd|rd|th)?[-/.,\s]+(\d{4}|\d\d)(?![\d:.])[,\s]*(.*)$/i;
 const TIME_PATTERN =
   /^(?:at\s)?(\d\d?)(?:[:.h]?(\d\d)(?:[:.](\d\d(?:[.,]\d+)?))?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?\s*(?:([+-])(\d\d):?(\d\d)?)?(?:\s\(.*\))?$/i;
+/** `9:00-10:00`, which TIME_PATTERN would read as a time with a UTC offset. */
+const TIME_SPAN_PATTERN = /^\d\d?(?:[:.]\d\d)?\s*-/;
 const DAY_FRACTION_PATTERN = /^0[.,]\d{3,}$/;
 
 /** Parses a date with an optional time of day. Returns null for unsupported text. */
@@ -68,6 +70,10 @@ export function parseCellTime(text: string): CellTime | null {
     const secondCount = Math.round(Number(text.replace(',', '.')) * SECONDS_PER_DAY);
     return { timeOfDayMs: secondCount * 1000, utcOffsetMinutes: null };
   }
+  return TIME_SPAN_PATTERN.test(text) ? null : parseClockTime(text);
+}
+
+function parseClockTime(text: string): CellTime | null {
   const match = TIME_PATTERN.exec(text);
   if (!match) return null;
 
@@ -118,7 +124,7 @@ function createCellDate(
   timeText = '',
   needsOrder = false,
 ): CellDate | null {
-  const time = timeText === '' ? null : parseCellTime(timeText);
+  const time = timeText === '' ? null : parseClockTime(timeText);
   if (timeText !== '' && time === null) return null;
   const year = Number(yearText) + (yearText?.length === 2 ? 2000 : 0);
   return { year, month, day, needsOrder, time };

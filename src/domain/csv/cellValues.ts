@@ -9,6 +9,7 @@ export interface CellNumber {
 const PLAIN_NUMBER_PATTERN = /^\d+(?:\.\d+)?$/;
 const NUMBER_PATTERN =
   /^([+\-−–]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?)\s*([°º℃℉%a-z\ufffd]\D*)?$/i;
+const THOUSANDS_SPACE_PATTERN = /^(\d)\s(\d{3})/;
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|n\/?a|nan|null|none)$/i;
 
 /** Matches text that a spreadsheet would evaluate, and such text after leading apostrophes. */
@@ -18,7 +19,7 @@ const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 export function parseCellNumber(text: string): CellNumber | null {
   if (PLAIN_NUMBER_PATTERN.test(text)) return { value: Number(text), unit: '' };
 
-  const match = NUMBER_PATTERN.exec(text);
+  const match = NUMBER_PATTERN.exec(text.replace(THOUSANDS_SPACE_PATTERN, '$1$2'));
   if (!match?.[1]) return null;
   return {
     value: Number(match[1].replace(',', '.').replace(/^[−–]/, '-')),

@@ -71,6 +71,13 @@ function matchHeader(cell: string): { name: ColumnName; unit: string } | null {
   return null;
 }
 
+export function listUnusedHeaders(headerCells: string[], columns: Columns): string[] {
+  const usedIndexes = Object.values(columns).map(column => column.index);
+  return headerCells
+    .map(cell => cell.trim())
+    .filter((cell, index) => cell !== '' && !usedIndexes.includes(index));
+}
+
 export function hasRequiredColumns(columns: Columns): boolean {
   return (
     DATE_COLUMN_NAMES.some(name => columns[name]) &&

@@ -10,8 +10,7 @@ export interface CsvTable {
   text: string;
   delimiter: string;
   columns: Columns;
-  /** The number of cells in the header row. */
-  cellCount: number;
+  headerCells: string[];
   /** The 0-based index of the first row below the header. */
   firstDataRowIndex: number;
   /** The first rows below the header. */
@@ -46,7 +45,7 @@ export function findTable(fileText: string): CsvTable | null {
         text: cells[1]?.startsWith(' ') ? removeSpacesBeforeQuotes(text, delimiter) : text,
         delimiter,
         columns: unitCells ? matchColumns(appendUnits(cells, unitCells)) : columns,
-        cellCount: cells.length,
+        headerCells: cells,
         firstDataRowIndex,
         sampleRows: rows.slice(firstDataRowIndex),
       };

@@ -78,6 +78,8 @@ export type CsvFailure = { reason: 'noHeader' } | { reason: 'invalidQuotes'; row
 
 export interface ParsedCsv extends CsvRecords, CsvIssues {
   questions: CsvQuestion[];
+  /** The headers of the columns that are not imported. */
+  unusedHeaders: string[];
   /** When set, every array is empty. */
   failure: CsvFailure | null;
 }

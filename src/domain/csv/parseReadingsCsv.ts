@@ -1,6 +1,7 @@
 import { splitIntoChunks } from '../../utils/collections';
 import { findOriginalReading } from '../history/refractometer';
 import { resolveCellDate } from './cellDates';
+import { listUnusedHeaders } from './columns';
 import { findTable, readRowChunks, type CsvTable } from './csvTable';
 import type { CsvFailure, CsvIssues, CsvOptions, DateOrder, ParsedCsv, Steps } from './csvTypes';
 import { createInstrumentQuestion, createTempUnitQuestion, inferDateOrder } from './questions';
@@ -32,6 +33,7 @@ export function* parseReadingsCsvInSteps(text: string, options: CsvOptions): Ste
   if (!table) return createEmptyResult({ reason: 'noHeader' });
 
   const result = createEmptyResult(null);
+  result.unusedHeaders = listUnusedHeaders(table.headerCells, table.columns);
   const rows = yield* readDataRows(table, result);
   if (!Array.isArray(rows)) return createEmptyResult(rows);
 
@@ -73,7 +75,7 @@ export function* parseReadingsCsvInSteps(text: string, options: CsvOptions): Ste
 }
 
 function createEmptyResult(failure: CsvFailure | null): ParsedCsv {
-  return { readings: [], labTests: [], skippedRows: [], ignoredValues: [], questions: [], failure };
+  return { readings: [], labTests: [], skippedRows: [], ignoredValues: [], questions: [], unusedHeaders: [], failure };
 }
 
 function* readDataRows(table: CsvTable, issues: CsvIssues): Steps<DataRow[] | CsvFailure> {

@@ -52,7 +52,8 @@ export function createRowReader(
   table: CsvTable,
   issues: CsvIssues,
 ): (row: SourceRow) => DataRow | null {
-  const { columns, cellCount } = table;
+  const { columns } = table;
+  const cellCount = table.headerCells.length;
   const dateColumn = chooseDateColumn(table);
   const timeColumn = columns.time === dateColumn ? undefined : columns.time;
   const seenRowTexts = new Set<string>();
