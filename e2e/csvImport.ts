@@ -9,5 +9,7 @@ export async function openImportScreen(page: Page) {
 export async function chooseCsvFile(page: Page, buttonName: string, content: string | Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
-  await (await fileChooser).setFiles({ name: 'Fermentation log.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'Fermentation log.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }

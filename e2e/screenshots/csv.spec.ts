@@ -41,7 +41,12 @@ test('CSV preview', async ({ page }) => {
 });
 
 test('CSV questions', async ({ page }) => {
-  const rows = ['03/10/2025,24,38,3.4', '06/10/2025,17,41,', '09/10/2025,9,40,', '10/10/2025,,,3.5'];
+  const rows = [
+    '03/10/2025,24,38,3.4',
+    '06/10/2025,17,41,',
+    '09/10/2025,9,40,',
+    '10/10/2025,,,3.5',
+  ];
   await chooseCsvFile(page, 'Choose a file', ['Date,Brix,Temp,pH', ...rows].join('\n'));
   await expect(page.getByText(/^Which date/)).toBeVisible();
   await captureMainScreen(page, 'csv-questions');

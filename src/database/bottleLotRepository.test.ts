@@ -13,7 +13,9 @@ async function createDatabaseWithLot(countLeft) {
 test('concurrent decrements stop at 0', async () => {
   const database = await createDatabaseWithLot(3);
 
-  const results = await Promise.all(Array.from({ length: 5 }, () => decrementCountLeft(database, 'lot')));
+  const results = await Promise.all(
+    Array.from({ length: 5 }, () => decrementCountLeft(database, 'lot')),
+  );
 
   expect(results).toEqual([true, true, true, false, false]);
   expect(await getStockSummary(database)).toEqual({ bottleCount: 0, lotCount: 0 });

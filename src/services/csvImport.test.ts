@@ -42,7 +42,10 @@ test('the preview of an extended log holds only its new rows', async () => {
   const services = await createServices();
   await importText(services, LOG);
 
-  const preview = await previewCsvImport(services, { batchId: BATCH_ID, text: `${LOG}\n2026-10-08,1.055,` });
+  const preview = await previewCsvImport(services, {
+    batchId: BATCH_ID,
+    text: `${LOG}\n2026-10-08,1.055,`,
+  });
 
   expect(preview).toMatchObject({ readings: [{ sg: 1.055 }], labTests: [], duplicateCount: 3 });
 });
@@ -58,7 +61,11 @@ test('another instrument answer does not duplicate readings', async () => {
 });
 
 test('an imported original reading corrects stored refractometer readings', async () => {
-  const storedReading = buildReading({ sg: convertBrixToSg(8), instrument: 'refractometer', measuredBrix: 8 });
+  const storedReading = buildReading({
+    sg: convertBrixToSg(8),
+    instrument: 'refractometer',
+    measuredBrix: 8,
+  });
   const services = await createServices({ readings: [storedReading] });
 
   await importText(services, 'Date,Brix\n2026-10-05,24');
@@ -92,7 +99,10 @@ test('picking a file removes its private copy', async () => {
   const services = await createServices();
   services.documents.documentToPick = { name: 'log.csv', content: LOG };
 
-  expect(await pickCsvFile(services)).toEqual({ status: 'picked', file: { name: 'log.csv', text: LOG } });
+  expect(await pickCsvFile(services)).toEqual({
+    status: 'picked',
+    file: { name: 'log.csv', text: LOG },
+  });
   expect(services.fileSystem.files.size).toBe(0);
 });
 

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { batches, bottleLots } from '../../src/database/schema';
-import { buildBatch, buildBottleLot, buildOperation, buildReadings, getDaysAgo } from '../factories';
+import {
+  buildBatch,
+  buildBottleLot,
+  buildOperation,
+  buildReadings,
+  getDaysAgo,
+} from '../factories';
 import { enterText, openBatch, pressButton, pressRadio, pressTab, renderApp } from '../renderApp';
 
 const STABLE_DRY_READINGS = buildReadings([9, 0.995], [1, 0.995]);
@@ -21,7 +27,9 @@ test('saving creates a full lot and offers a label', async () => {
 
   await pressButton('Add to inventory');
 
-  expect(await database.select().from(bottleLots)).toMatchObject([{ sizeMl: 750, countStart: 30, countLeft: 30 }]);
+  expect(await database.select().from(bottleLots)).toMatchObject([
+    { sizeMl: 750, countStart: 30, countLeft: 30 },
+  ]);
   expect(screen.getByRole('button', { name: 'Design label' })).toBeOnTheScreen();
 });
 

@@ -61,7 +61,9 @@ test('an ambiguous date blocks the import until it is answered', async () => {
   await pressButton('Import 1 reading');
   await screen.findByText('1 reading imported');
 
-  expect(await database.select().from(readings)).toMatchObject([{ takenAt: new Date(2026, 9, 3).toISOString() }]);
+  expect(await database.select().from(readings)).toMatchObject([
+    { takenAt: new Date(2026, 9, 3).toISOString() },
+  ]);
 });
 
 test('an ambiguous temperature blocks the import', async () => {
@@ -104,7 +106,9 @@ test('exporting saves a CSV file named after the batch', async () => {
   await pressButton(/^Export as CSV/);
 
   expect(await screen.findByText('CSV file saved')).toBeOnTheScreen();
-  expect(documents.exportedDocuments).toMatchObject([{ name: 'Backyard Merlot.csv', mimeType: 'text/csv' }]);
+  expect(documents.exportedDocuments).toMatchObject([
+    { name: 'Backyard Merlot.csv', mimeType: 'text/csv' },
+  ]);
 });
 
 test('a failed export is reported', async () => {

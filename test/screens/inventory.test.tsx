@@ -12,11 +12,23 @@ function renderCellar(merlotCountLeft = 26) {
     records: {
       batches: [
         buildBatch(),
-        buildBatch({ id: 'rose', name: 'Garden Rosé', style: 'rosé', base: 'Grenache', startDate: '2024-09-01' }),
+        buildBatch({
+          id: 'rose',
+          name: 'Garden Rosé',
+          style: 'rosé',
+          base: 'Grenache',
+          startDate: '2024-09-01',
+        }),
       ],
       bottleLots: [
         buildBottleLot({ countLeft: merlotCountLeft }),
-        buildBottleLot({ batchId: 'rose', bottledAt: getDaysAgo(90), sizeMl: 375, countStart: 24, countLeft: 12 }),
+        buildBottleLot({
+          batchId: 'rose',
+          bottledAt: getDaysAgo(90),
+          sizeMl: 375,
+          countStart: 24,
+          countLeft: 12,
+        }),
       ],
     },
   });
@@ -29,13 +41,16 @@ async function openInventory(merlotCountLeft?) {
 }
 
 function listLotNames() {
-  return screen.getAllByLabelText(/^−1/).map(button => /−1 (.*),/.exec(button.props.accessibilityLabel)[1]);
+  return screen
+    .getAllByLabelText(/^−1/)
+    .map(button => /−1 (.*),/.exec(button.props.accessibilityLabel)[1]);
 }
 
 test("the Cellar's shortcut counts the stock and opens the inventory", async () => {
   await renderCellar();
 
-  await pressButton(/38 bottles.*in 2 lots/);
+  expect(await screen.findByText('in 2 lots')).toBeOnTheScreen();
+  await pressButton(/^38 bottles/);
 
   expect(screen.getByRole('heading', { name: 'Inventory' })).toBeOnTheScreen();
 });

@@ -63,7 +63,12 @@ export function PreviewContent({
       )}
       <IssueList title={t('csv.issues.skippedTitle')} issues={preview.skippedRows} />
       <IssueList title={t('csv.issues.ignoredTitle')} issues={preview.ignoredValues} />
-{preview.unusedHeaders.length > 0 && (<Notice tone="neutral" message={t('csv.preview.unusedColumns', { names: preview.unusedHeaders.join(', ') })} />)}
+      {preview.unusedHeaders.length > 0 && (
+        <Notice
+          tone="neutral"
+          message={t('csv.preview.unusedColumns', { names: preview.unusedHeaders.join(', ') })}
+        />
+      )}
     </>
   );
 }

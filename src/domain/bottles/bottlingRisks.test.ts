@@ -1,4 +1,11 @@
-import { buildAddition, buildHistory, buildReading, buildReadings, getDaysAgo, NOW } from '../../../test/factories';
+import {
+  buildAddition,
+  buildHistory,
+  buildReading,
+  buildReadings,
+  getDaysAgo,
+  NOW,
+} from '../../../test/factories';
 import { findBottlingRisks } from './bottlingRisks';
 
 const SORBATE = buildAddition({ category: 'sorbate', addedAt: getDaysAgo(8) });
@@ -24,10 +31,36 @@ test('refractometer readings do not count', () => {
 });
 
 test.each([
-  ['6 days apart', [[7, 0.995], [1, 0.995]]],
-  ['0.002 apart', [[8, 0.997], [1, 0.995]]],
-  ['stable only before the latest fall', [[30, 1.09], [20, 1.09], [1, 0.995]]],
-  ['equal on both sides of a refermentation', [[10, 0.995], [5, 1.01], [1, 0.995]]],
+  [
+    '6 days apart',
+    [
+      [7, 0.995],
+      [1, 0.995],
+    ],
+  ],
+  [
+    '0.002 apart',
+    [
+      [8, 0.997],
+      [1, 0.995],
+    ],
+  ],
+  [
+    'stable only before the latest fall',
+    [
+      [30, 1.09],
+      [20, 1.09],
+      [1, 0.995],
+    ],
+  ],
+  [
+    'equal on both sides of a refermentation',
+    [
+      [10, 0.995],
+      [5, 1.01],
+      [1, 0.995],
+    ],
+  ],
 ])('readings that are %s are not stable', (_description, pairs) => {
   expect(findRisks(buildReadings(...pairs))).toEqual([{ kind: 'notStable' }]);
 });

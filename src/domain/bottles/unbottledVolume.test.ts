@@ -1,4 +1,10 @@
-import { buildBatch, buildBottleLot, buildHistory, buildOperation, getDaysAgo } from '../../../test/factories';
+import {
+  buildBatch,
+  buildBottleLot,
+  buildHistory,
+  buildOperation,
+  getDaysAgo,
+} from '../../../test/factories';
 import { calculateUnbottledVolumeL } from './unbottledVolume';
 
 const LOT_OF_9_LITRES = buildBottleLot({ bottledAt: getDaysAgo(3), countStart: 12, countLeft: 2 });
@@ -22,5 +28,7 @@ test('is never negative', () => {
 });
 
 test('is null for a batch without a volume', () => {
-  expect(calculateUnbottledVolumeL(buildHistory({ batch: buildBatch({ volume: 0 }) }), [])).toBeNull();
+  expect(
+    calculateUnbottledVolumeL(buildHistory({ batch: buildBatch({ volume: 0 }) }), []),
+  ).toBeNull();
 });

@@ -44,12 +44,18 @@ test.each([
   expect(parseInstant(text)).toEqual(new Date('2025-10-03T14:30:00Z'));
 });
 
-test.each(['', 'Total', '3 Oct', '3 Oct 14:30', '31/02/2025', '2025-13-01', '2025-10-03 25:00', '7'])(
-  '"%s" is not a date',
-  text => {
-    expect(parseInstant(text)).toBeNull();
-  },
-);
+test.each([
+  '',
+  'Total',
+  '3 Oct',
+  '3 Oct 14:30',
+  '31/02/2025',
+  '2025-13-01',
+  '2025-10-03 25:00',
+  '7',
+])('"%s" is not a date', text => {
+  expect(parseInstant(text)).toBeNull();
+});
 
 test.each([
   ['12:05 AM', 5],

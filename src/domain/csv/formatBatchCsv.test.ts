@@ -1,10 +1,29 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { buildAddition, buildBatch, buildBottleLot, buildLabTest, buildOperation, buildPhoto, buildReading, buildTask, buildTastingNote } from '../../../test/factories';
+import {
+  buildAddition,
+  buildBatch,
+  buildBottleLot,
+  buildLabTest,
+  buildOperation,
+  buildPhoto,
+  buildReading,
+  buildTask,
+  buildTastingNote,
+} from '../../../test/factories';
 import { formatBatchCsv } from './formatBatchCsv';
 import { parseReadingsCsv } from './parseReadingsCsv';
 
-const NO_ENTRIES = { readings: [], labTests: [], additions: [], cellarOperations: [], tastingNotes: [], bottleLots: [], tasks: [], photos: [] };
+const NO_ENTRIES = {
+  readings: [],
+  labTests: [],
+  additions: [],
+  cellarOperations: [],
+  tastingNotes: [],
+  bottleLots: [],
+  tasks: [],
+  photos: [],
+};
 
 function formatEntries(entries, decimalSeparator = '.', batch = buildBatch()) {
   return formatBatchCsv(batch, { ...NO_ENTRIES, ...entries }, decimalSeparator);
@@ -43,8 +62,16 @@ test.each(['.', ','])('a reading imports back equal with the decimal separator %
 });
 
 test('a lab test imports back equal', () => {
-  const labTest = { testedAt: '2026-01-02T03:04:05.678Z', ph: 3.41, taGL: 6.25, freeSo2MgL: 0, note: '-' };
-  expect(parseReadingsCsv(formatEntries({ labTests: [buildLabTest(labTest)] })).labTests).toEqual([labTest]);
+  const labTest = {
+    testedAt: '2026-01-02T03:04:05.678Z',
+    ph: 3.41,
+    taGL: 6.25,
+    freeSo2MgL: 0,
+    note: '-',
+  };
+  expect(parseReadingsCsv(formatEntries({ labTests: [buildLabTest(labTest)] })).labTests).toEqual([
+    labTest,
+  ]);
 });
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('the text %s is escaped in every column', text => {
@@ -53,7 +80,10 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('the text %s is escaped in every col
     '.',
     buildBatch({ name: text }),
   );
-  expect(parseRows(csv)).toMatchObject([{ Item: `'${text}` }, { Item: `'${text}`, Note: `'${text}` }]);
+  expect(parseRows(csv)).toMatchObject([
+    { Item: `'${text}` },
+    { Item: `'${text}`, Note: `'${text}` },
+  ]);
 });
 
 test('a negative number is not escaped', () => {

@@ -14,15 +14,30 @@ describe('formats', () => {
   const expectedReading = { takenAt: getLocalTime(9, 14, 12), sg: 1.09, tempC: 20 };
 
   test.each([
-    ['Tilt app', 'Timestamp,Timepoint,SG,Temp,Color,Beer,Comment\n9/14/25 12:00 PM,45914.5,1.090,68,RED,Mead,'],
-    ['Tilt Pi', 'Time,Timepoint,Temp,SG,Beer,Color,Comment,RSSI,Uptime\n14/09/2025 12:00:00,45914.5,68.0,1.090,Mead,RED,,-70,12'],
-    ['Tilt sheet with settings rows', 'Start date,9/1/2025,SG,1.1\n\nTimepoint,SG,Temp (°F)\n9/14/2025 12:00:00,1.09,68'],
+    [
+      'Tilt app',
+      'Timestamp,Timepoint,SG,Temp,Color,Beer,Comment\n9/14/25 12:00 PM,45914.5,1.090,68,RED,Mead,',
+    ],
+    [
+      'Tilt Pi',
+      'Time,Timepoint,Temp,SG,Beer,Color,Comment,RSSI,Uptime\n14/09/2025 12:00:00,45914.5,68.0,1.090,Mead,RED,,-70,12',
+    ],
+    [
+      'Tilt sheet with settings rows',
+      'Start date,9/1/2025,SG,1.1\n\nTimepoint,SG,Temp (°F)\n9/14/2025 12:00:00,1.09,68',
+    ],
     ['RAPT', 'Date,Temperature,Gravity\n2025-09-14 12:00,20,1090'],
     ['separate date and time', 'Date,Time,SG,Temp\n14 Sep 2025,12:00,1.090,20 °C'],
-    ['spaces after commas', 'Date, Notes, Temperature °C, Gravity\n2025-09-14 12:00, "cold, still", 20, 1090'],
+    [
+      'spaces after commas',
+      'Date, Notes, Temperature °C, Gravity\n2025-09-14 12:00, "cold, still", 20, 1090',
+    ],
     ['semicolons and decimal commas', 'Mein Wein\nSG;TEMP;DATE\n1,090;20,0;14.09.2025 12:00\n;;'],
     ['a thousands space', 'Date;Gravity;Temp\n2025-09-14 12:00;1\u00a0090;20'],
-    ['tabs, CRLF and a byte-order mark', '\ufeffdate\tsg\ttemp\r\n\r\n2025-09-14 12:00\t1.09\t20\r\n'],
+    [
+      'tabs, CRLF and a byte-order mark',
+      '\ufeffdate\tsg\ttemp\r\n\r\n2025-09-14 12:00\t1.09\t20\r\n',
+    ],
     ['a row of units', 'Date,SG,Temp\n,,°F\n2025-09-14 12:00,1.09,68'],
   ])('reads %s', (_name, text) => {
     expect(parseReadingsCsv(text)).toMatchObject({ readings: [expectedReading], skippedRows: [] });
@@ -45,7 +60,9 @@ describe('formats', () => {
   });
 
   test('lists the columns that it does not import', () => {
-    expect(parseLines(['Date,SG,Battery,', '2025-09-14,1.09,3.9,']).unusedHeaders).toEqual(['Battery']);
+    expect(parseLines(['Date,SG,Battery,', '2025-09-14,1.09,3.9,']).unusedHeaders).toEqual([
+      'Battery',
+    ]);
   });
 
   test('keeps quoted line breaks across chunk boundaries', () => {
@@ -58,12 +75,22 @@ describe('formats', () => {
 
 describe('records', () => {
   test('a newest-first log is returned oldest first, also within a day', () => {
-    const { readings } = parseLines(['Date,SG', '2025-09-15,1.07', '2025-09-15,1.08', '2025-09-14,1.09']);
+    const { readings } = parseLines([
+      'Date,SG',
+      '2025-09-15,1.07',
+      '2025-09-15,1.08',
+      '2025-09-14,1.09',
+    ]);
     expect(readings.map(reading => reading.sg)).toEqual([1.09, 1.08, 1.07]);
   });
 
   test('a log in mixed order is sorted by time', () => {
-    const { readings } = parseLines(['Date,SG', '2025-09-15,1.08', '2025-09-14,1.09', '2025-09-16,1.07']);
+    const { readings } = parseLines([
+      'Date,SG',
+      '2025-09-15,1.08',
+      '2025-09-14,1.09',
+      '2025-09-16,1.07',
+    ]);
     expect(readings.map(reading => reading.sg)).toEqual([1.09, 1.08, 1.07]);
   });
 
@@ -92,7 +119,9 @@ describe('issues', () => {
     ['2025-09-31,1.080', 'invalidDate', '2025-09-31'],
     ['2025-12-01,1.080', 'futureDate', '2025-12-01'],
   ])('the row %s is skipped as %s', (row, reason, text) => {
-    const result = parseLines(['Date,SG', '2025-09-14,1.090', '', row], { now: new Date(2025, 10, 1) });
+    const result = parseLines(['Date,SG', '2025-09-14,1.090', '', row], {
+      now: new Date(2025, 10, 1),
+    });
     expect(result).toMatchObject({
       readings: [{ sg: 1.09 }],
       skippedRows: [{ rowNumber: 4, reason, text }],
@@ -120,14 +149,20 @@ describe('issues', () => {
 
   test('an unclosed quote fails with its row number', () => {
     const result = parseLines(['Date,SG,Note', '2025-09-14,1.09,"open', '2025-09-15,1.08,']);
-    expect(result).toMatchObject({ failure: { reason: 'invalidQuotes', rowNumber: 2 }, readings: [] });
+    expect(result).toMatchObject({
+      failure: { reason: 'invalidQuotes', rowNumber: 2 },
+      readings: [],
+    });
   });
 
   test('arbitrary cells never produce an SG outside the range', () => {
     const cell = fc.oneof(fc.string(), fc.double().map(String));
     fc.assert(
       fc.property(cell, cell, (gravityText, brixText) => {
-        const { readings } = parseLines(['Date\tSG\tBrix', `2025-09-14\t${gravityText}\t${brixText}`]);
+        const { readings } = parseLines([
+          'Date\tSG\tBrix',
+          `2025-09-14\t${gravityText}\t${brixText}`,
+        ]);
         expect(readings.filter(({ sg }) => !(sg >= 0.98 && sg <= 1.2))).toEqual([]);
       }),
       { seed: 1, numRuns: 500 },
@@ -148,7 +183,11 @@ describe('date order', () => {
     expect(parseLines(ambiguousLines)).toMatchObject({
       readings: [],
       questions: [
-        { kind: 'dateOrder', answer: null, exampleDates: { dayFirst: '2025-03-10', monthFirst: '2025-10-03' } },
+        {
+          kind: 'dateOrder',
+          answer: null,
+          exampleDates: { dayFirst: '2025-03-10', monthFirst: '2025-10-03' },
+        },
       ],
     });
   });

@@ -75,7 +75,15 @@ export function* parseReadingsCsvInSteps(text: string, options: CsvOptions): Ste
 }
 
 function createEmptyResult(failure: CsvFailure | null): ParsedCsv {
-  return { readings: [], labTests: [], skippedRows: [], ignoredValues: [], questions: [], unusedHeaders: [], failure };
+  return {
+    readings: [],
+    labTests: [],
+    skippedRows: [],
+    ignoredValues: [],
+    questions: [],
+    unusedHeaders: [],
+    failure,
+  };
 }
 
 function* readDataRows(table: CsvTable, issues: CsvIssues): Steps<DataRow[] | CsvFailure> {
