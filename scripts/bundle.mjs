@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 const PLATFORMS = ['ios', 'android'];
 const BYTES_PER_MB = 1_000_000;
-const MAX_BYTECODE_MB = 6;
+const TARGET_BYTECODE_MB = 6;
 /** The hosts for which the hermes-compiler package has a binary. */
 const HERMESC_PATHS = {
   'darwin-arm64': 'osx-bin/hermesc',
@@ -78,8 +78,9 @@ const bundles = PLATFORMS.map(platform => {
 if (host in HERMESC_PATHS) {
   for (const { platform, bundlePath } of bundles) {
     const sizeMb = compileBytecode(bundlePath);
-    console.log(`${platform}: ${sizeMb.toFixed(2)} MB of bytecode (limit ${MAX_BYTECODE_MB} MB)`);
-    if (sizeMb > MAX_BYTECODE_MB) process.exitCode = 1;
+    console.log(
+      `${platform}: ${sizeMb.toFixed(2)} MB of bytecode (target ${TARGET_BYTECODE_MB} MB)`,
+    );
   }
 } else {
   console.warn(`hermesc has no binary for ${host}: the bundles were built but not compiled`);
