@@ -37,7 +37,12 @@ export const pressTab = (page: Page, name: string | RegExp) => pressControl(page
 export const pressRadio = (page: Page, name: string | RegExp) => pressControl(page, 'radio', name);
 
 export async function enterText(page: Page, label: string, text: string) {
-  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+  await page
+    .getByLabel(label, { exact: true })
+    .and(page.locator('input, textarea'))
+    .filter({ visible: true })
+    .last()
+    .fill(text);
 }
 
 /** Opens a batch from the Cellar. */

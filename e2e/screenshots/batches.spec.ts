@@ -1,15 +1,116 @@
-import { enterText, openApp, openBatch, pressButton, pressTab, setControl, test } from '../preview';
-import { captureMainScreen, captureScreen } from './capture';
+import {
+  enterText,
+  openApp,
+  openBatch,
+  pressButton,
+  pressRadio,
+  pressTab,
+  setControl,
+  test,
+} from '../preview';
+import { captureMainScreen, captureScreen, scrollScreen } from './capture';
 
 test('Cellar', async ({ page }) => {
   await openApp(page);
   await captureMainScreen(page, 'cellar');
+  await pressButton(page, 'Search');
+  await enterText(page, 'Search batches', 'rose');
+  await captureScreen(page, 'cellar-search');
+  await enterText(page, 'Search batches', 'plum');
+  await captureScreen(page, 'cellar-no-match');
   await pressTab(page, 'More');
   await pressButton(page, /^Units/);
   await captureScreen(page, 'units');
-  await pressButton(page, 'Back');
-  await pressTab(page, 'Cellar');
+});
+
+for (const [storage, name, text] of [
+  ['readsHang', 'cellar-loading', 'Cellar'],
+  ['readsFail', 'cellar-error', "This couldn't be loaded"],
+  ['startupFails', 'startup-error', "Demijohn couldn't open your journal"],
+]) {
+  test(name, async ({ page }) => {
+    await openApp(page, 'empty');
+    await setControl(page, 'storage', storage);
+    await page.reload();
+    await page.getByRole('heading', { name: text }).waitFor();
+    await captureScreen(page, name);
+  });
+}
+
+test('Batch Detail', async ({ page }) => {
+  await openApp(page);
   await openBatch(page, 'Backyard Merlot');
+  await captureMainScreen(page, 'batch-detail');
+  await page.getByRole('checkbox', { name: 'Temperature' }).click();
+  await page.getByRole('img', { name: /^Chart of/ }).click({ position: { x: 120, y: 60 } });
+  await captureScreen(page, 'batch-detail-temperature');
+  await page.getByRole('checkbox', { name: 'Temperature' }).click();
+  await pressButton(page, 'Batch options');
+  await captureScreen(page, 'batch-menu');
+  await pressButton(page, 'Compare with another batch');
+  await captureScreen(page, 'batch-picker');
+  await pressButton(page, /^Old Vine Zinfandel/);
+  await captureScreen(page, 'batch-detail-compare');
+  await pressButton(page, 'Batch options');
+  await pressButton(page, 'Edit batch');
+  await scrollScreen(page, 600);
+  await captureScreen(page, 'batch-form-edit');
+  await pressButton(page, 'Delete batch');
+  await captureScreen(page, 'batch-delete-dialog');
+});
+
+test('Adjusted ABV', async ({ page }) => {
+  await openApp(page);
+  await openBatch(page, 'Elderflower');
+  await captureMainScreen(page, 'batch-detail-adjusted');
+  await pressButton(page, /adjusted/);
+  await captureScreen(page, 'abv-working');
+});
+
+test('Readings', async ({ page }) => {
+  await openApp(page);
+  await openBatch(page, 'Backyard Merlot');
+  await pressButton(page, 'Add reading');
+  await captureScreen(page, 'reading-form-empty');
+  await enterText(page, 'Gravity', '1.012');
+  await enterText(page, 'Temperature', '23');
+  await captureMainScreen(page, 'reading-form');
+  await pressButton(page, /^Time/);
+  await captureScreen(page, 'time-sheet');
+  await pressButton(page, 'Done');
+  await enterText(page, 'Gravity', '16.09');
+  await enterText(page, 'pH', '9');
+  await pressButton(page, 'Save reading');
+  await captureScreen(page, 'reading-form-invalid');
+  await enterText(page, 'pH', '3.5');
+  await pressRadio(page, 'Brix');
+  await pressRadio(page, 'Refractometer');
+  await captureScreen(page, 'reading-form-refractometer');
+  await pressButton(page, 'Save reading');
+  await captureScreen(page, 'batch-detail-sugar-question');
+  await pressButton(page, 'Batch options');
+  await pressButton(page, 'Add lab test');
+  await enterText(page, 'Free SO₂', '22');
+  await captureScreen(page, 'lab-test-form');
+  await pressButton(page, 'Save lab test');
+  await scrollScreen(page, 520);
+  await captureScreen(page, 'batch-detail-readings');
+});
+
+test('A long name with no, one and two readings', async ({ page }) => {
+  await openApp(page, 'empty');
+  await pressButton(page, 'New batch');
+  await enterText(page, 'Name', 'Late-harvest Gewürztraminer from the allotment by the bridge');
+  await pressButton(page, 'Save batch');
+  await captureMainScreen(page, 'batch-detail-empty');
+  for (const [index, gravity] of ['1.090', '1.088'].entries()) {
+    await pressButton(page, 'Add reading');
+    await enterText(page, 'Gravity', gravity);
+    await pressButton(page, 'Save reading');
+    await captureScreen(page, `batch-detail-${index + 1}-readings`);
+  }
+  await pressButton(page, 'Back');
+  await captureMainScreen(page, 'cellar-long-name');
 });
 
 test('New batch', async ({ page }) => {
