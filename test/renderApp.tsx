@@ -4,6 +4,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../src/App';
 import { createTestServices } from './fakeDevice';
 
+/** The last delay outlasts the 32 ms timer that the tab navigator starts when it mounts or switches. */
+const IDLE_DELAYS_MS = [0, 0, 0, 40];
+
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 54, right: 0, bottom: 34, left: 0 },
@@ -30,15 +33,16 @@ export async function renderApp(options = {}) {
 
 /** Lets pending queries, mutations and the renders that they cause finish. */
 export async function waitUntilIdle() {
-  for (let turn = 0; turn < 4; turn += 1) {
-    await act(() => new Promise(resolve => setTimeout(resolve, 0)));
+  for (const delayMs of IDLE_DELAYS_MS) {
+    await act(() => new Promise(resolve => setTimeout(resolve, delayMs)));
   }
 }
 
 /** Presses the control with this name. With several matches it takes the topmost, such as a dialog's. */
 export async function pressControl(role, name) {
   const control = await waitFor(() => screen.getAllByRole(role, { name }).at(-1));
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited: it can be waiting for the answer to a dialog.
+  await act(async () => void fireEvent.press(control));
   await waitUntilIdle();
 }
 

@@ -6,6 +6,6 @@ export function useLaunchCleanup(): void {
   const services = useServices();
   useEffect(() => {
     // No user action depends on the cleanup, and the next launch repeats it.
-    runLaunchCleanup(services).catch(error => console.warn('Launch cleanup failed', error));
+    runLaunchCleanup(services).catch(error => console.info('Launch cleanup postponed', error));
   }, [services]);
 }

@@ -66,7 +66,10 @@ export function GravityInputCard({
   function switchUnit(unit: GravityUnit): void {
     if (unit === gravityUnit) return;
     form.setValue('gravityUnit', unit);
-    if (!gravity) return;
+    if (!gravity) {
+      form.clearErrors('gravity');
+      return;
+    }
     // SG converts to what a hydrometer shows, which must not then be corrected as a refractometer value.
     if (gravity.measuredBrix === null) form.setValue('instrument', 'hydrometer');
     field.onChange(gravityRules.formatField(gravity, unit));
