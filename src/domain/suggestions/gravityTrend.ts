@@ -2,6 +2,7 @@ import { groupByKey } from '../../utils/collections';
 import { getDayIndex } from '../dates';
 import { calculateSgDrop } from '../gravity';
 import { filterAdditions, type BatchHistory } from '../history/batchHistory';
+import { calculateMedian } from '../history/dailyGravity';
 import { SWEETENING_RISE } from '../history/stage';
 import type { Reading } from '../records/reading';
 
@@ -85,11 +86,4 @@ function calculateDailyGravities({ readings, readingCount }: TrendInput): DailyG
 function calculateSpanMs(readings: Reading[]): number {
   const times = readings.map(reading => Date.parse(reading.takenAt));
   return Math.max(...times) - Math.min(...times);
-}
-
-function calculateMedian(values: number[]): number {
-  const sortedValues = [...values].sort((first, second) => first - second);
-  const lowerValue = sortedValues[Math.ceil(values.length / 2) - 1] ?? NaN;
-  const upperValue = sortedValues[Math.floor(values.length / 2)] ?? NaN;
-  return (lowerValue + upperValue) / 2;
 }
