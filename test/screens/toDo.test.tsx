@@ -118,7 +118,7 @@ describe('the form', () => {
     await pressRadio('20 Oct 2026');
     await pressButton(/^Time,/);
     await pressButton('Batch, No batch');
-    await pressRadio(/^Backyard Merlot/);
+    await pressButton(/^Backyard Merlot/);
     await pressRadio('Custom');
     await enterText('Days between repeats', '14');
     await pressControl('switch', 'Remind me');
