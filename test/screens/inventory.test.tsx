@@ -155,3 +155,13 @@ test('an empty inventory offers to bottle the active batch', async () => {
 
   expect(await screen.findByLabelText('Bottles filled')).toHaveDisplayValue('30');
 });
+
+test('an inventory of 500 lots mounts only the rows near the viewport', async () => {
+  const lots = Array.from({ length: 500 }, () => buildBottleLot());
+  await renderApp({ records: { batches: [buildBatch()], bottleLots: lots } });
+
+  await pressTab('Inventory');
+
+  expect(screen.getByText('15000')).toBeOnTheScreen();
+  expect(listLotNames().length).toBeLessThan(30);
+});

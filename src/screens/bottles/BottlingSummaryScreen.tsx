@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { BottleGroup } from '../../components/bottles/BottleGroup';
 import { Button } from '../../components/common/Button';
 import { RowGroup } from '../../components/common/Card';
@@ -14,6 +15,9 @@ import { useBatchHistory, useBatchStatusActions } from '../../hooks/useBatches';
 import { useSetting } from '../../hooks/useSetting';
 import type { ScreenProps } from '../../navigation/types';
 
+/** On a shorter screen the illustration would push "Mark batch finished" out of view. */
+const ILLUSTRATION_MIN_SCREEN_HEIGHT = 740;
+
 /** Follows a saved bottling, and offers to design a label and to finish the batch. */
 export function BottlingSummaryScreen({
   route,
@@ -21,6 +25,8 @@ export function BottlingSummaryScreen({
 }: ScreenProps<'BottlingSummary'>): ReactElement {
   const { t } = useTranslation();
   const { batchId, bottleCount } = route.params;
+  const { height, fontScale } = useWindowDimensions();
+  const showsIllustration = height / fontScale >= ILLUSTRATION_MIN_SCREEN_HEIGHT;
 
   const footer = (
     <>
@@ -38,7 +44,7 @@ export function BottlingSummaryScreen({
       {({ batch }) => (
         <Screen header={<ScreenHeader isModal />} footer={footer}>
           <EmptyState
-            illustration={<BottleGroup wineStyles={[batch.style, batch.style, batch.style]} />}
+            illustration={showsIllustration && <BottleGroup wineStyles={[batch.style, batch.style, batch.style]} />}
             title={t('bottles.summary.title', { count: bottleCount })}
             message={t('bottles.summary.message', { name: batch.name })}
           />
@@ -67,6 +73,7 @@ function FinishBatchRow({ batch }: { batch: Batch }): ReactElement {
       icon="checkmark-done"
       title={t('bottles.summary.markFinished')}
       description={t(`bottles.summary.markFinished${proUnlocked ? '' : 'Free'}Caption`)}
+      trailing={null}
       onPress={() => markFinished(batch.id)}
     />
   );
