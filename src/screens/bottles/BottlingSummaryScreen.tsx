@@ -44,7 +44,11 @@ export function BottlingSummaryScreen({
       {({ batch }) => (
         <Screen header={<ScreenHeader isModal />} footer={footer}>
           <EmptyState
-            illustration={showsIllustration && <BottleGroup wineStyles={[batch.style, batch.style, batch.style]} />}
+            illustration={
+              showsIllustration && (
+                <BottleGroup wineStyles={[batch.style, batch.style, batch.style]} />
+              )
+            }
             title={t('bottles.summary.title', { count: bottleCount })}
             message={t('bottles.summary.message', { name: batch.name })}
           />
