@@ -54,7 +54,7 @@ function JournalCounts(): ReactElement {
       <Notice tone="danger" message={t('backup.status.countFailed')}>
         <Button
           isCompact
-          variant="neutral"
+          variant="secondary"
           label={t('common.actions.retry')}
           onPress={() => void refetch()}
         />

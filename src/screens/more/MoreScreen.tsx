@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/ScreenHeader';
+import { SectionHeader } from '../../components/common/SectionHeader';
 import { BackupNudge } from '../../components/more/BackupNudge';
 import { ProRows } from '../../components/pro/ProRows';
 import { useBackupStatus } from '../../hooks/useBackupStatus';
@@ -27,6 +28,7 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('Calculators')}
         />
       </RowGroup>
+      <SectionHeader title={t('more.sections.journal')} />
       {isDue && <BackupNudge lastBackupAt={lastBackupAt} />}
       <RowGroup>
         <ListRow
@@ -51,6 +53,7 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('Units')}
         />
       </RowGroup>
+      <SectionHeader title={t('more.sections.app')} />
       <ProRows />
       <RowGroup>
         <ListRow
