@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { removeBatch } from '../../src/services/batches';
 import { openBackupScreen, pickBackup } from '../backup/screenSupport';
 import { createJournalServices, readDeviceState } from '../backup/support';
-import { BATCH_ID, buildBatch, buildReading, buildReadings } from '../factories';
-import { pressButton, pressTab } from '../renderApp';
+import { buildBatch, buildReading, buildReadings } from '../factories';
+import { openBatch, pressButton, pressTab } from '../renderApp';
 
 test('check 8: a deleted batch and its readings return, and other records are not duplicated', async () => {
   const records = {
@@ -13,8 +12,15 @@ test('check 8: a deleted batch and its readings return, and other records are no
   const services = await openBackupScreen(await createJournalServices(records));
   await pressButton('Save backup');
   await screen.findByText('Backup saved');
-  await removeBatch(services, BATCH_ID);
-  await openBackupScreen(services);
+  await pressButton('Back');
+  await pressTab('Cellar');
+  await openBatch();
+  await pressButton('Batch options');
+  await pressButton(/Delete batch/);
+  await pressButton('Delete');
+  await screen.findByText('Backyard Merlot deleted');
+  await pressTab('More');
+  await pressButton(/Backup & Restore/);
 
   await pickBackup(services, services.documents.exportedDocuments[0].content);
   await pressButton('Add missing records');

@@ -47,6 +47,7 @@ test.each([
   ['with a byte order mark', `\ufeff${VERSION_1_TEXT}`],
   ['with spaces around colons', VERSION_1_TEXT.replaceAll('": ', '"  :\n ')],
   ['with escaped "/" and "+"', VERSION_1_TEXT.replaceAll('/', '\\/').replaceAll('+', '\\u002B')],
+  ['with a decomposed accent in a style', VERSION_1_TEXT.replace('"rosé"', '"rose\u0301"')],
   ['with wrapped base64', VERSION_1_TEXT.replaceAll('/9j/4AAQ', '/9j/\\r\\n4AAQ')],
   ['with unpadded base64', VERSION_1_TEXT.replace(/=+"/g, '"')],
 ])('the same JSON %s gives the same result', async (_variant, text) => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { dependencies, version } from '../../package.json';
 import licenseNotices from '../../src/data/licenseNotices.json';
+import { loadSettingsStore } from '../../src/services/settingsStore';
 import { getDaysAgo, NOW } from '../factories';
 import { US_LOCALE } from '../fakeDevice';
 import { enterText, pressButton, pressRadio, pressTab, renderApp } from '../renderApp';
@@ -9,6 +10,10 @@ async function openMore(options = {}) {
   const services = await renderApp(options);
   await pressTab('More');
   return services;
+}
+
+async function readStoredSettings({ keyValueStore }) {
+  return (await loadSettingsStore(keyValueStore, 'GB')).getSettings();
 }
 
 async function createBatch() {
@@ -64,28 +69,31 @@ describe('the backup nudge', () => {
 
 describe('unsavedChangesSince', () => {
   test('is set by the first journal change', async () => {
-    const { settings } = await renderApp();
+    const services = await renderApp();
 
     await createBatch();
 
-    expect(settings.getSettings().unsavedChangesSince).toBe(NOW);
+    expect((await readStoredSettings(services)).unsavedChangesSince).toBe(NOW);
   });
 
   test('is kept by a later journal change', async () => {
-    const { settings } = await renderApp({ settings: { unsavedChangesSince: getDaysAgo(5) } });
+    const services = await renderApp({ settings: { unsavedChangesSince: getDaysAgo(5) } });
 
     await createBatch();
 
-    expect(settings.getSettings().unsavedChangesSince).toBe(getDaysAgo(5));
+    expect((await readStoredSettings(services)).unsavedChangesSince).toBe(getDaysAgo(5));
   });
 
   test('is not set by a change of units', async () => {
-    const { settings } = await openMore();
+    const services = await openMore();
 
     await pressButton(/Units/);
     await pressRadio('°F');
 
-    expect(settings.getSettings()).toMatchObject({ tempUnit: 'F', unsavedChangesSince: null });
+    expect(await readStoredSettings(services)).toMatchObject({
+      tempUnit: 'F',
+      unsavedChangesSince: null,
+    });
   });
 });
 
@@ -104,7 +112,7 @@ describe('About', () => {
 
     await pressButton(/About/);
     await pressButton(/Licences/);
-    await pressButton(/^Inter\s*OFL/);
+    await pressButton(/^Inter\b/);
 
     expect(await screen.findByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
   });

@@ -33,6 +33,11 @@ const bodySchema = z.object({
   dismissedSuggestions: listSchema,
 });
 
+/** Text tools can decompose the accent in "rosé". */
+const normalizedBatchSchema = batchSchema.extend({
+  style: z.string().normalize().pipe(batchSchema.shape.style),
+});
+
 const imageSchema = z.object({ fileName: fileNameSchema, base64: z.string() });
 
 export interface BackupManifest {
@@ -79,7 +84,7 @@ export function parseManifest(byteString: string, validTokens: Set<string>): Par
 
 function parseRecords(elements: Record<RecordType, unknown[]>): JournalRecords {
   return {
-    batches: parseElements(batchSchema, elements.batches),
+    batches: parseElements(normalizedBatchSchema, elements.batches),
     readings: parseElements(readingSchema, elements.readings),
     additions: parseElements(additionSchema, elements.additions),
     tastingNotes: parseElements(tastingNoteSchema, elements.tastingNotes),
