@@ -8,9 +8,12 @@ export const fileStore = createStore('demijohn-files', 'files');
 /** Mirrors the documents directory to IndexedDB. The cache directory lasts until a reload. */
 class PersistentFileMap extends Map<string, Buffer> {
   isLoaded = false;
+  /** IndexedDB commits in order, so this settles after every earlier write. */
+  lastWrite: Promise<void> = Promise.resolve();
 
   override set(path: string, content: Buffer): this {
-    if (this.isLoaded && path.startsWith('/documents/')) void set(path, content, fileStore);
+    if (this.isLoaded && path.startsWith('/documents/'))
+      this.lastWrite = set(path, content, fileStore);
     return super.set(path, content);
   }
 
@@ -28,12 +31,20 @@ export async function openBrowserFileSystem(): Promise<FakeFileSystem> {
   files.isLoaded = true;
 
   const fileSystem = createFakeFileSystem(files);
-  // A phone's file calls complete in a later task, which lets progress render between them.
-  const { appendFile } = fileSystem;
-  fileSystem.appendFile = async (...parameters) => {
-    await new Promise(resolve => setTimeout(resolve));
-    await appendFile(...parameters);
-  };
+
+  /** As on a phone, the write resolves in a later task and is durable by then. */
+  function makeDurable<Parameters extends unknown[]>(
+    write: (...parameters: Parameters) => Promise<void>,
+  ) {
+    return async (...parameters: Parameters): Promise<void> => {
+      await write(...parameters);
+      await Promise.all([files.lastWrite, new Promise(resolve => setTimeout(resolve))]);
+    };
+  }
+  fileSystem.appendFile = makeDurable(fileSystem.appendFile);
+  fileSystem.copyFile = makeDurable(fileSystem.copyFile);
+  fileSystem.moveFile = makeDurable(fileSystem.moveFile);
+
   const objectUrls = new WeakMap<Buffer, string>();
   fileSystem.getUri = path => {
     const content = files.get(path);
