@@ -7,7 +7,6 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { colors } from '../../constants/theme';
 import type { Size } from '../../domain/photos/viewerGeometry';
 import type { Photo } from '../../domain/records/photo';
 import { usePagerGesture } from '../../hooks/usePagerGesture';
@@ -65,7 +64,7 @@ export function PhotoPager({ photos, currentPhoto, onIndexChange }: PhotoPagerPr
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: 'hidden', backgroundColor: colors.black },
+  viewport: { flex: 1, overflow: 'hidden' },
   page: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' },
   fill: { flex: 1 },
 });

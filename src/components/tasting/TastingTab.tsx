@@ -10,7 +10,6 @@ import { hasDescriptor } from '../../domain/tasting/descriptors';
 import { HUES } from '../../domain/tasting/vocabulary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTastingNotes } from '../../hooks/useTastingNotes';
-import { joinCaption } from '../../i18n/formatter';
 import { EmptyState } from '../common/EmptyState';
 import { EntryRow } from '../common/EntryRow';
 import { PagedItems } from '../common/PagedItems';
@@ -62,7 +61,9 @@ function TastingRow({
     <EntryRow
       leading={<WineGlass color={hue ? hueColors[hue] : wineColors[wineStyle]} />}
       title={formatDate(note.tastedAt)}
-      description={[joinCaption(appearance, aroma, palate), notes].filter(Boolean).join('\n')}
+      description={[appearance, aroma, palate, notes && t('tasting.rowNotes', { notes })]
+        .filter(Boolean)
+        .join('\n')}
       figure={score === null ? undefined : t('tasting.rowScore', { score })}
       figureCaption={getVerdict(t, score)}
       onPress={() => navigation.navigate('TastingForm', { batchId, tastingNoteId: id })}

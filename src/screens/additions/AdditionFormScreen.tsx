@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CategoryField } from '../../components/additions/CategoryField';
 import { IngredientSuggestions } from '../../components/additions/IngredientSuggestions';
 import { ChoiceField } from '../../components/common/form/ChoiceField';
@@ -16,6 +16,9 @@ import { ADDITION_UNITS } from '../../domain/records/addition';
 import { useAdditionForm, type AdditionFormSource } from '../../hooks/useAdditionForm';
 import { useAddition, useAdditionMutations } from '../../hooks/useAdditions';
 import type { ScreenProps } from '../../navigation/types';
+
+/** The narrowest window in which all units fit one row. */
+const UNIT_SEGMENTS_MIN_WIDTH = 375;
 
 export function AdditionFormScreen({ route }: ScreenProps<'AdditionForm'>): ReactElement {
   const { batchId, additionId, prefill } = route.params;
@@ -34,6 +37,7 @@ function AdditionEditor({ batchId, additionId }: Record<'batchId' | 'additionId'
 
 function AdditionForm(source: AdditionFormSource): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const { addition, prefill } = source;
   const { control, submission, assignCategory } = useAdditionForm(source);
   const { deleteEntry } = useAdditionMutations();
@@ -74,7 +78,7 @@ function AdditionForm(source: AdditionFormSource): ReactElement {
         control={control}
         name="unit"
         label={t('additions.form.unit')}
-        variant="chips"
+        variant={width >= UNIT_SEGMENTS_MIN_WIDTH * Math.max(1, fontScale) ? 'segments' : 'chips'}
         options={ADDITION_UNITS.map(value => ({ value, label: t(`common.units.${value}`) }))}
       />
       {category === 'spirit' && (
