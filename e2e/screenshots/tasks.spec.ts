@@ -47,6 +47,22 @@ test('To Do two months later', async ({ page }) => {
   await captureMainScreen(page, 'to-do-suggestions');
 });
 
+test('A stuck fermentation', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Add reading');
+  await enterText(page, 'Gravity', '1.037');
+  await pressButton(page, 'Save reading');
+  await pressTab(page, 'To Do');
+  await expect(page.getByText('Check for a stuck fermentation')).toBeVisible();
+  await captureScreen(page, 'to-do-stuck');
+  for (const title of ['Punch down the cap', 'Order corks']) {
+    await page.getByRole('checkbox', { name: title }).first().click();
+  }
+  await captureScreen(page, 'to-do-nothing-today');
+  await pressTab(page, 'Cellar');
+  await captureScreen(page, 'next-up-stuck');
+});
+
 test('To Do without permission', async ({ page }) => {
   await openApp(page);
   await relaunchWith(page, 'notifications', 'denied');

@@ -13,6 +13,7 @@ import {
   type CellarOperation,
   type OperationKind,
 } from '../domain/records/cellarOperation';
+import { canRecordVolume } from '../domain/tasks/operationKinds';
 import { convertFromLitres, convertToLitres } from '../domain/units';
 import { useEntryMutations } from './useEntryMutations';
 import { useFieldSchemas } from './useFieldSchemas';
@@ -39,10 +40,6 @@ export interface OperationFormSource {
 export interface OperationForm extends RecordForm<OperationFormValues, OperationFormOutput> {
   /** Undefined for a new operation. */
   deleteOperation?(): Promise<void>;
-}
-
-export function canRecordVolume(kind: OperationKind): boolean {
-  return kind !== 'mlfStart' && kind !== 'mlfEnd';
 }
 
 export function useOperationForm({

@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
-import { buildTask, getDaysAgo } from '../factories';
+import { act, cleanupAsync, screen } from '@testing-library/react-native';
+import { buildBatch, buildTask, getDaysAgo } from '../factories';
 import { createTestServices } from '../fakeDevice';
 import {
   enterText,
   launchApp,
+  openBatch,
   pressButton,
   pressControl,
   pressRadio,
@@ -87,8 +88,22 @@ test('switching the reminder off cancels it', async () => {
   expect(listPendingReminders(services)).toEqual([]);
 });
 
+test('deleting a batch removes its name from the reminder of a detached task', async () => {
+  const services = await renderApp({
+    records: { batches: [buildBatch()], tasks: [buildTask({ remind: true })] },
+  });
+  await openBatch();
+  await pressButton('Batch options');
+  await pressButton('Edit batch');
+
+  await pressButton('Delete batch');
+  await pressButton('Delete');
+
+  expect(listPendingReminders(services)).toMatchObject([{ body: 'Due now' }]);
+});
+
 test.each([
-  ['launch', launchApp],
+  ['launch', services => cleanupAsync().then(() => launchApp(services))],
   ['foreground', returnToForeground],
 ])('a dropped reminder is scheduled again at the next %s', async (_name, resumeApp) => {
   const services = await renderApp(OPTIONS);

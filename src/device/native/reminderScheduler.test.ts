@@ -13,17 +13,17 @@ jest.mock('@notifee/react-native', () => ({
   ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
   ...jest.requireActual('@notifee/react-native/dist/types/Trigger'),
   default: {
-requestPermission: jest.fn(),
-getNotificationSettings: jest.fn(),
-isChannelBlocked: jest.fn(),
-createChannel: jest.fn(),
-createTriggerNotification: jest.fn(),
-cancelNotification: jest.fn(),
-getTriggerNotificationIds: jest.fn(),
-getInitialNotification: jest.fn(),
-onForegroundEvent: jest.fn(),
-onBackgroundEvent: jest.fn(),
-},
+    requestPermission: jest.fn(),
+    getNotificationSettings: jest.fn(),
+    isChannelBlocked: jest.fn(),
+    createChannel: jest.fn(),
+    createTriggerNotification: jest.fn(),
+    cancelNotification: jest.fn(),
+    getTriggerNotificationIds: jest.fn(),
+    getInitialNotification: jest.fn(),
+    onForegroundEvent: jest.fn(),
+    onBackgroundEvent: jest.fn(),
+  },
 }));
 
 describe.each(['ios', 'android'])('on %s', platform => {
@@ -75,7 +75,11 @@ describe.each(['ios', 'android'])('on %s', platform => {
       [platform]:
         platform === 'ios'
           ? { sound: 'default' }
-          : { channelId: 'reminders', smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+          : {
+              channelId: 'reminders',
+              smallIcon: 'ic_notification',
+              pressAction: { id: 'default' },
+            },
     });
     expect(loadValidator('validateTrigger')(trigger).timestamp).toBe(Date.parse(REMINDER.dueAt));
   });

@@ -91,7 +91,10 @@ describe('Check topping', () => {
     ['on racking day does not satisfy it', 31, true],
     ['once it is due satisfies it', 1, false],
   ])('a topping %s', (_name, dayCount, isExpected) => {
-    const operations = [buildDatedOperation('racking', 31), buildDatedOperation('topping', dayCount)];
+    const operations = [
+      buildDatedOperation('racking', 31),
+      buildDatedOperation('topping', dayCount),
+    ];
     expect(findSuggestion('topping', { operations }) !== undefined).toBe(isExpected);
   });
 });
@@ -135,12 +138,16 @@ describe('stuck', () => {
 
   test.each(['sorbate', 'spirit'])('is not raised after %s was added', category => {
     const additions = [buildDatedAddition(category, 13)];
-    expect(findSuggestion('stuck', { readings: buildReadings(...STALL), additions })).toBeUndefined();
+    expect(
+      findSuggestion('stuck', { readings: buildReadings(...STALL), additions }),
+    ).toBeUndefined();
   });
 
   test('is not raised when logged sugar hides the drop', () => {
     const additions = [buildDatedAddition('sugar', 13)];
-    expect(findSuggestion('stuck', { readings: buildReadings(...STALL), additions })).toBeUndefined();
+    expect(
+      findSuggestion('stuck', { readings: buildReadings(...STALL), additions }),
+    ).toBeUndefined();
   });
 
   test('keeps its key while the stall lasts', () => {

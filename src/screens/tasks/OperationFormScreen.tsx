@@ -10,9 +10,10 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import type { BatchHistory } from '../../domain/history/batchHistory';
 import { getCurrentVolumeL } from '../../domain/history/cellarState';
 import { OPERATION_KINDS, type OperationKind } from '../../domain/records/cellarOperation';
+import { canRecordVolume } from '../../domain/tasks/operationKinds';
 import { useBatchHistory } from '../../hooks/useBatches';
 import { useFormatter } from '../../hooks/useFormatter';
-import { canRecordVolume, useOperationForm } from '../../hooks/useOperationForm';
+import { useOperationForm } from '../../hooks/useOperationForm';
 import type { ScreenProps } from '../../navigation/types';
 
 export function OperationFormScreen({ route }: ScreenProps<'OperationForm'>): ReactElement {
