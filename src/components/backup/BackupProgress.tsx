@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
 import type { BackupOperation } from '../../hooks/useBackupFlow';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
+import { Card } from '../common/Card';
 import { ProgressBar } from '../common/ProgressBar';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -31,31 +30,36 @@ export function BackupProgress({
     <Screen
       header={<ScreenHeader title={t('backup.title')} />}
       footer={
-        <>
-          <View style={styles.progress}>
-            <AppText variant="label" color="accent" isCentered isTabular aria-hidden>
-              {t('backup.progress.percent', { percent })}
-            </AppText>
-            <ProgressBar fraction={percent / 100} label={title} />
-          </View>
-          <Button
-            variant="neutral"
-            isBusy={isCancelling}
-            label={t('common.actions.cancel')}
-            onPress={onCancel}
-          />
-        </>
+        <Button
+          variant="neutral"
+          isBusy={isCancelling}
+          label={t('common.actions.cancel')}
+          onPress={onCancel}
+        />
       }
     >
-      <EmptyState
-        illustration={<Vessel wineStyle="red" height={170} isFermenting />}
-        title={title}
-        message={t(`backup.progress.${operation}.message`)}
-      />
+      <View style={styles.content}>
+        <Card variant="hero">
+          <View style={styles.illustration}>
+            <Vessel wineStyle="red" height={112} isFermenting />
+          </View>
+          <AppText variant="section" role="heading" isCentered>
+            {title}
+          </AppText>
+          <AppText color="textSoft" isCentered>
+            {t(`backup.progress.${operation}.message`)}
+          </AppText>
+          <ProgressBar fraction={percent / 100} label={title} />
+          <AppText variant="label" color="accent" isCentered isTabular aria-hidden>
+            {t('backup.progress.percent', { percent })}
+          </AppText>
+        </Card>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: spacing.sm, paddingBottom: spacing.md },
+  content: { flexGrow: 1, justifyContent: 'center' },
+  illustration: { alignItems: 'center' },
 });

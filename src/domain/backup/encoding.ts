@@ -40,8 +40,11 @@ export function parseJsonBytes(byteString: string): unknown {
 export function parseBase64Literal(literal: string): string | null {
   try {
     // Some JSON writers escape "/" and "+", or wrap lines.
-    const base64: string = literal.includes('\\') ? JSON.parse(`"${literal}"`) : literal;
-    return encodeBase64(decodeBase64(base64)) || null;
+    const hasEscapes = literal.includes('\\');
+    const byteString = decodeBase64(hasEscapes ? JSON.parse(`"${literal}"`) : literal);
+    if (byteString === '') return null;
+    const isCanonical = !hasEscapes && literal.length === getBase64Length(byteString.length);
+    return isCanonical ? literal : encodeBase64(byteString);
   } catch {
     return null;
   }
