@@ -1,6 +1,7 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import type { ExportOutcome } from '../device/documentExchange';
+import type { FileSystem } from '../device/fileSystem';
 import type { CaptureOptions } from '../device/viewCapture';
 import { createExportFileName } from '../domain/fileNames';
 import { LABEL_HEIGHT, LABEL_WIDTH } from '../domain/labels/geometry';
@@ -15,6 +16,11 @@ export interface LabelExport {
   sheet: SheetOptions | null;
 }
 
+/** Holds shared files, which the receiving app can still read after the share sheet closes. */
+export function getLabelExportDirectory(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectory}/labels`;
+}
+
 /** Renders `view`, which shows the label at print size, and opens the share sheet. */
 export async function shareLabel(
   services: AppServices,
@@ -26,7 +32,7 @@ export async function shareLabel(
   const imageBase64 = await captureLabel(services, view, sheet ? 'jpg' : 'png');
   const content = sheet ? await createLabelSheetPdf(imageBase64, sheet) : imageBase64;
 
-  const directory = `${fileSystem.cacheDirectory}/labels`;
+  const directory = getLabelExportDirectory(fileSystem);
   const path = `${directory}/${createExportFileName(title, sheet ? 'pdf' : 'png')}`;
   await fileSystem.createDirectory(directory);
   await fileSystem.writeFile(path, content, 'base64');

@@ -2,14 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, spacing } from '../../constants/theme';
-import {
-  hasReadableContrast,
-  isSamePalette,
-  PALETTE_IDS,
-  PALETTES,
-  type Palette,
-} from '../../domain/labels/colors';
-import { Notice } from '../common/Notice';
+import { isSamePalette, PALETTE_IDS, PALETTES, type Palette } from '../../domain/labels/colors';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { ColorSliders } from './ColorSliders';
 import { OptionTiles } from './OptionTiles';
@@ -49,7 +42,6 @@ export function ColorPanel({ palette, onChange }: ColorPanelProps): ReactElement
         color={palette[field]}
         onChange={color => onChange({ [field]: color })}
       />
-      {!hasReadableContrast(palette) && <Notice message={t('labels.colors.lowContrast')} />}
     </View>
   );
 }

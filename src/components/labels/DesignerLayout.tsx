@@ -7,7 +7,7 @@ import { TabStrip } from '../common/TabStrip';
 const DESIGNER_TABS = ['template', 'text', 'colors', 'font', 'image'] as const;
 export type DesignerTab = (typeof DESIGNER_TABS)[number];
 
-const PREVIEW_FRACTION = 0.52;
+const PREVIEW_FRACTION = 0.48;
 const MIN_PREVIEW_HEIGHT = 90;
 /** The tabs and one field, at the default text size. */
 const MIN_CONTROLS_HEIGHT = 180;

@@ -6,6 +6,7 @@ import { colors } from '../../constants/theme';
 import { TEXT_SCALE_RANGE } from '../../domain/labels/design';
 import { FONT_IDS, LABEL_FONTS, type FontId } from '../../domain/labels/fonts';
 import type { LabelFormControl } from '../../hooks/useLabelForm';
+import { FieldMessage } from '../common/form/FieldFrame';
 import { OptionTiles } from './OptionTiles';
 import { ValueSlider } from './ValueSlider';
 
@@ -54,6 +55,7 @@ export function FontPanel({ control }: { control: LabelFormControl }): ReactElem
         step={5}
         onChange={percent => textScale.onChange(percent / 100)}
       />
+      <FieldMessage hint={t('labels.font.sizeHint')} />
     </>
   );
 }

@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing } from '../../constants/theme';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { colors, radius, SCREEN_GUTTER, spacing } from '../../constants/theme';
 import { AppText } from '../common/AppText';
-import { ChipRow } from '../common/Chip';
 import type { SelectionProps } from '../common/SegmentedControl';
 import { Touchable } from '../common/Touchable';
+
+/** The distance from the row's left edge at which the selected tile first appears. */
+const SELECTED_TILE_OFFSET = 150;
 
 interface OptionTilesProps<Value> extends SelectionProps<Value> {
   renderTile(value: Value): ReactNode;
@@ -18,9 +20,21 @@ export function OptionTiles<Value extends string>({
   onChange,
   renderTile,
 }: OptionTilesProps<Value>): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+
+  function revealTile({ nativeEvent }: LayoutChangeEvent): void {
+    const x = Math.max(0, nativeEvent.layout.x - SELECTED_TILE_OFFSET);
+    scrollView.current?.scrollTo({ x, animated: false });
+  }
+
   return (
-    <View role="radiogroup" aria-label={label}>
-      <ChipRow isScrollable>
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+    >
+      <View role="radiogroup" aria-label={label} style={styles.row}>
         {options.map(option => {
           const isSelected = option.value === value;
           return (
@@ -29,6 +43,7 @@ export function OptionTiles<Value extends string>({
               role="radio"
               aria-label={option.label}
               aria-checked={isSelected}
+              onLayout={event => isSelected && revealTile(event)}
               onPress={() => onChange(option.value)}
               style={styles.option}
             >
@@ -43,12 +58,14 @@ export function OptionTiles<Value extends string>({
             </Touchable>
           );
         })}
-      </ChipRow>
-    </View>
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -SCREEN_GUTTER },
+  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: SCREEN_GUTTER - spacing.xs },
   option: { alignItems: 'center', gap: spacing.xs },
   ring: { padding: 2, borderRadius: radius.tile, borderWidth: 2, borderColor: colors.transparent },
   selected: { borderColor: colors.accent },

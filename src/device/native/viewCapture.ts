@@ -1,7 +1,7 @@
 import { captureRef } from 'react-native-view-shot';
 import type { ViewCapture } from '../viewCapture';
+import { convertUriToPath } from './fileSystem';
 
-const FILE_SCHEME = 'file://';
 const JPEG_QUALITY = 0.95;
 
 export const nativeViewCapture: ViewCapture = {
@@ -18,8 +18,6 @@ export const nativeViewCapture: ViewCapture = {
       useRenderInContext: true,
     });
     // Android returns a file URI, and iOS returns a path.
-    return location.startsWith(FILE_SCHEME)
-      ? decodeURIComponent(location.slice(FILE_SCHEME.length))
-      : location;
+    return location.startsWith('file://') ? convertUriToPath(location) : location;
   },
 };

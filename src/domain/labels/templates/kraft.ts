@@ -29,7 +29,7 @@ export const kraftTemplate: LabelTemplate = {
       blocks: [
         createTitleBlock(content, 128),
         createNoteBlock(content, 'courierPrime', 40),
-        { text: content.smallPrint, fontId: 'courierPrime', size: 30, marginTop: 30 },
+        { text: content.smallPrint, fontId: 'courierPrime', size: 34, marginTop: 30 },
       ],
     },
     ...createCellRegions(content.wording.vintageHeading, content.vintage, 90, 190),
