@@ -17,7 +17,7 @@ async function runExport({ documents }, buttonName) {
 }
 
 const waitUntilExportEnds = () =>
-  waitFor(() => expect(screen.queryByTestId('labelCapture')).toBeNull());
+  waitFor(() => expect(screen.queryByTestId('labelCapture')).not.toBeOnTheScreen());
 
 async function createPdf(services) {
   const { content } = await runExport(services, 'Create PDF');

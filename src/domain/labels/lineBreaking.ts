@@ -1,4 +1,4 @@
-import { measureText, type TextFace } from './textMetrics';
+import { measureWidth, type TextFace } from './textMetrics';
 
 const BALANCING_STEP_COUNT = 6;
 
@@ -12,7 +12,7 @@ export function splitParagraphs(text: string): string[][] {
 
 /** Fills lines of at most `maxWidth` em. A word that is wider than a line is split. */
 export function wrapWords(words: string[], face: TextFace, maxWidth: number): string[] {
-  const fitsLine = (text: string): boolean => measureText(text, face).width <= maxWidth;
+  const fitsLine = (text: string): boolean => measureWidth(text, face) <= maxWidth;
   const fragments = words.flatMap(word =>
     fitsLine(word) ? [word] : joinWhileFitting(Array.from(word), '', fitsLine),
   );
@@ -39,7 +39,7 @@ export function balanceWords(words: string[], face: TextFace, maxWidth: number):
 
 /** In em. */
 export function measureWidestWord(words: string[], face: TextFace): number {
-  return words.reduce((width, word) => Math.max(width, measureText(word, face).width), 0);
+  return words.reduce((width, word) => Math.max(width, measureWidth(word, face)), 0);
 }
 
 function joinWhileFitting(

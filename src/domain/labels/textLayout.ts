@@ -1,7 +1,7 @@
 import { LABEL_FONTS, type FontId } from './fonts';
 import type { Box } from './geometry';
 import { balanceWords, measureWidestWord, splitParagraphs, wrapWords } from './lineBreaking';
-import { measureText, type TextFace } from './textMetrics';
+import { measureHeight, measureWidth, type TextFace } from './textMetrics';
 
 /** Equals the text size slider's step, so a larger setting never gives smaller text. */
 const SCALE_STEP = 0.05;
@@ -103,8 +103,8 @@ function stackBlocks(
     const texts = paragraphs.flatMap(words => breakLines(words, face, box.width / fontSize));
 
     for (const [index, text] of texts.entries()) {
-      const extent = measureText(text, face);
-      const width = extent.width * fontSize;
+      const extent = measureHeight(text, fontId);
+      const width = measureWidth(text, face) * fontSize;
       const ascent = extent.ascent * fontSize;
       const previousLine = lines.at(-1);
       let top = 0;
