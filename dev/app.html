@@ -22,6 +22,11 @@
         scrollbar-width: none;
         -webkit-font-smoothing: antialiased;
       }
+      /* A phone keeps a covered screen laid out. With display: none, its list would measure every row as 0 high and mount them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

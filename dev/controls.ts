@@ -6,6 +6,9 @@ export const CONTROL_OPTIONS = {
   camera: ['granted', 'denied'],
   purchase: BILLING_OUTCOMES,
   storage: ['working', 'writesFail', 'readsFail', 'readsHang', 'startupFails'],
+  /** The benchmark turns saving off, because only this stand-in copies the whole database. */
+  saveDatabase: ['on', 'off'],
+  textScale: ['1', '1.5', '2'],
   dayOffset: ['0'],
 } as const;
 

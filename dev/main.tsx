@@ -6,6 +6,7 @@ import { App } from '../src/App';
 import { createBrowserDevice } from './browserDevice';
 import { loadFonts } from './fonts';
 import { clearStoredData, loadScenario } from './scenarios/loadScenario';
+import { followTextScale } from './standIns/textScale';
 
 const parameters = new URLSearchParams(location.search);
 const insets =
@@ -28,7 +29,9 @@ async function startPreview(): Promise<void> {
 
   const scenarioName = parameters.get('scenario');
   if (scenarioName) await clearStoredData();
+  const standInStartMs = performance.now();
   const [device] = await Promise.all([createBrowserDevice(), loadFonts()]);
+  performance.measure('standIns', { start: standInStartMs });
   if (scenarioName) {
     await loadScenario(scenarioName, device);
     // A scenario replaces the stored data, so a reload must not load it again.
@@ -36,6 +39,7 @@ async function startPreview(): Promise<void> {
     history.replaceState(null, '', `?${parameters}`);
   }
 
+  followTextScale();
   createRoot(rootElement).render(
     <PreviewSafeArea>
       <App services={device} />

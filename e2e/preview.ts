@@ -23,7 +23,13 @@ export async function openApp(page: Page, scenario: 'empty' | 'sample' | 'large'
 
 /** Sets one of the control panel's controls. It applies at once and survives a reload. */
 export async function setControl(page: Page, name: string, value: string) {
-  await page.evaluate(([key, text]) => localStorage.setItem(key, text), [`control.${name}`, value]);
+  await page.evaluate(
+    ([key, text]) => {
+      localStorage.setItem(key, text);
+      dispatchEvent(new StorageEvent('storage', { key }));
+    },
+    [`control.${name}`, value],
+  );
 }
 
 /** With several matches, these take the topmost control, such as a dialog's. */

@@ -1,11 +1,15 @@
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../src/App';
 import { createTestServices } from './fakeDevice';
-
-/** The last delay outlasts the 32 ms timer that the tab navigator starts when it mounts or switches. */
-const IDLE_DELAYS_MS = [0, 0, 0, 40];
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -14,7 +18,7 @@ const PHONE_METRICS = {
 
 /** Renders the app on existing services. A second call is a force-quit and a relaunch. */
 export async function launchApp(services) {
-  cleanup();
+  await cleanupAsync();
   jest.mocked(AppState.addEventListener).mockClear();
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
@@ -33,8 +37,8 @@ export async function renderApp(options = {}) {
 
 /** Lets pending queries, mutations and the renders that they cause finish. */
 export async function waitUntilIdle() {
-  for (const delayMs of IDLE_DELAYS_MS) {
-    await act(() => new Promise(resolve => setTimeout(resolve, delayMs)));
+  for (let turn = 0; turn < 4; turn += 1) {
+    await act(() => new Promise(resolve => setTimeout(resolve, 0)));
   }
 }
 

@@ -7,6 +7,14 @@ configure({ asyncUtilTimeout: 10_000 });
 
 notifyManager.setNotifyFunction(notify => act(notify));
 
+// Tests run on real timers, and these two library components update from their own timers.
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'ForwardRef(FlashList)'];
+const logError = console.error;
+console.error = (message, ...details) => {
+  const isActWarning = String(message).includes('not wrapped in act');
+  if (!isActWarning || !TIMER_DRIVEN_COMPONENTS.includes(details[0])) logError(message, ...details);
+};
+
 beforeEach(() => {
   jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
 });

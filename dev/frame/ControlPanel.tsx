@@ -6,6 +6,7 @@ const CONTROL_LABELS: [ControlName, string][] = [
   ['camera', 'Camera permission'],
   ['purchase', 'Purchase outcome'],
   ['storage', 'Storage'],
+  ['textScale', 'Text size'],
 ];
 
 const SCENARIO_LABELS = [

@@ -4,12 +4,16 @@ import type { DeviceServices } from '../../src/device/deviceServices';
 import type { JournalRecords } from '../../src/domain/records/journalRecords';
 import { openAppServices, type AppServices } from '../../src/services/appServices';
 import { fileStore } from '../standIns/fileSystem';
+import { createGeneratedCellar } from './generatedCellar';
+import { LARGE_SIZE, TYPICAL_SIZE } from './generatedJournal';
 
 /** Writes a scenario's image files and returns its records. */
 type CreateScenario = (services: AppServices) => Promise<Partial<JournalRecords>>;
 
 const SCENARIOS: Record<string, CreateScenario> = {
   sample: async services => (await import('./sample/sampleCellar')).createSampleCellar(services),
+  typical: services => createGeneratedCellar(services, TYPICAL_SIZE),
+  large: services => createGeneratedCellar(services, LARGE_SIZE),
 };
 
 export async function clearStoredData(): Promise<void> {

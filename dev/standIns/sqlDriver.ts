@@ -25,10 +25,12 @@ export async function openBrowserSqlDriver(): Promise<SqlDriver> {
 
   return {
     execute: async (statement, parameters) => {
+      performance.mark('sql');
       const rows = await driver.execute(statement, parameters);
       if (/^(begin|commit|rollback)$/.test(statement)) isInTransaction = statement === 'begin';
       hasUnsavedWrites ||= WRITE_STATEMENT_PATTERN.test(statement);
-      if (hasUnsavedWrites && !isInTransaction) await saveDatabase();
+      if (hasUnsavedWrites && !isInTransaction && readControl('saveDatabase') === 'on')
+        await saveDatabase();
       return rows;
     },
   };

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { setControl } from '../preview';
 
 const MIN_TARGET_SIZE = 44;
 const SETTLE_DELAY_MS = 350;
@@ -16,7 +17,7 @@ export async function captureScreen(page: Page, name: string) {
   expect.soft(await findSmallTargets(page), `small targets in ${name}`).toEqual([]);
 }
 
-/** As `captureScreen`, and also on a small and a large phone. */
+/** As `captureScreen`, and also on a small phone, on a large phone and with text at 200%. */
 export async function captureMainScreen(page: Page, name: string) {
   await captureScreen(page, name);
   for (const size of OTHER_SIZES) {
@@ -24,6 +25,9 @@ export async function captureMainScreen(page: Page, name: string) {
     await saveScreenshot(page, `${name}.${size.width}`);
   }
   await page.setViewportSize(DEFAULT_SIZE);
+  await setControl(page, 'textScale', '2');
+  await saveScreenshot(page, `${name}.large-text`);
+  await setControl(page, 'textScale', '1');
 }
 
 /** Scrolls whatever lies halfway down the screen. */

@@ -60,9 +60,9 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
         onRequestClose={() => closeWith(() => undefined)}
       >
         <RowGroup>
-          {request.options.actions.map(({ label, onPress, ...rowProps }) => (
+          {request.options.actions.map(({ label, onPress, ...rowProps }, index) => (
             <ListRow
-              key={label}
+              key={index}
               {...rowProps}
               title={label}
               trailing={null}

@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
   frame: { flex: 1, pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },
-  center: { justifyContent: 'center', paddingHorizontal: spacing.xxl },
+  center: { justifyContent: 'center', paddingHorizontal: spacing.xxl, marginBottom: spacing.xxxl },
   content: { flexShrink: 1, width: '100%', maxWidth: 520, alignSelf: 'center' },
 });

@@ -33,7 +33,7 @@ export function createRecordBuilder(
     const instrument = gravity.instrument ?? context.brixInstrument;
     if (instrument !== 'refractometer') return { sg, instrument, measuredBrix: null };
 
-    const readings = originalReading ? [{ ...originalReading, id: '', batchId: '' }] : [];
+    const readings = originalReading ? [originalReading] : [];
     const isCorrectable = canCorrectRefractometer(
       { readings, additions: context.additions },
       takenAt,

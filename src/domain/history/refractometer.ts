@@ -6,6 +6,7 @@ import {
   correctRefractometerBrix,
 } from '../gravity';
 import { clampToRange, SG_RANGE } from '../ranges';
+import type { Addition } from '../records/addition';
 import type { Reading } from '../records/reading';
 import { filterAdditions, type BatchHistory } from './batchHistory';
 
@@ -67,7 +68,10 @@ export function recalculateRefractometerReadings(readings: Reading[]): Reading[]
 
 /** The correction does not hold once sugar, water or spirit went in after the original reading's day. */
 export function canCorrectRefractometer(
-  { readings, additions }: Pick<BatchHistory, 'readings' | 'additions'>,
+  {
+    readings,
+    additions,
+  }: { readings: (Measurement & { takenAt: string })[]; additions: Addition[] },
   takenAt: string,
 ): boolean {
   const originalReading = findOriginalReading(
