@@ -63,7 +63,7 @@ test('Label Designer', async ({ page }) => {
   await pressTab(page, 'Font');
   await captureMainScreen(page, 'label-font');
   await pressTab(page, 'Image');
-  await captureScreen(page, 'label-image-empty');
+  await captureScreen(page, 'label-image-sources');
   await addLibraryImage(page);
   await captureMainScreen(page, 'label-image');
   await pressButton(page, 'Print labels');
@@ -77,6 +77,16 @@ test('Label Designer', async ({ page }) => {
   await page.getByText(/couldn't be exported/).waitFor({ state: 'hidden' });
   await pressButton(page, 'Save');
   await captureScreen(page, 'label-save-failed');
+});
+
+test('Label Designer without a saved label or photos', async ({ page }) => {
+  await openLabelDesigner(page, 'Elderflower');
+  await captureScreen(page, 'label-new');
+  await pressTab(page, 'Image');
+  await captureScreen(page, 'label-image-empty');
+  await setControl(page, 'camera', 'denied');
+  await pressButton(page, 'Camera');
+  await captureScreen(page, 'label-camera-denied');
 });
 
 for (const [storage, name] of [
