@@ -80,7 +80,7 @@ test('Label Designer', async ({ page }) => {
 });
 
 test('Label Designer without a saved label or photos', async ({ page }) => {
-  await openLabelDesigner(page, 'Elderflower');
+  await openLabelDesigner(page, 'Blackberry');
   await captureScreen(page, 'label-new');
   await pressTab(page, 'Image');
   await captureScreen(page, 'label-image-empty');

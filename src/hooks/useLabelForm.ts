@@ -9,6 +9,7 @@ import {
   createDefaultDesign,
   FREE_TEXT_MAX_LENGTH,
   resolveDesign,
+  splitVintage,
   STYLE_TEXT_MAX_LENGTH,
   VINTAGE_RANGE,
   type LabelDesign,
@@ -44,8 +45,7 @@ export function useLabelForm({ batch, abv, settings }: LabelSource): LabelForm {
   const initialDesign = settings
     ? resolveDesign(settings)
     : createDefaultDesign({
-        title: batch.name,
-        vintage: dayjs(batch.startDate).year(),
+        ...splitVintage(batch.name, dayjs(batch.startDate).year()),
         styleText: t(`labels.styles.${batch.style}`),
         abvText: abv === null ? '' : t('labels.abvValue', { percent: formatPercent(abv) }),
       });

@@ -1,4 +1,4 @@
-import { cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { openLabelDesigner, renderLabelDesigner } from '../labelDesigner';
 import { enterText, launchApp, pressButton, pressRadio, pressTab } from '../renderApp';
 
@@ -24,7 +24,6 @@ test('check 11: saved label settings load after a force-quit', async () => {
   await pressButton('Library');
   await pressButton('Save');
 
-  await cleanupAsync();
   await launchApp(services);
   await openLabelDesigner();
 

@@ -1,6 +1,6 @@
 import { buildLabelSettings } from '../../../test/factories';
 import { PALETTES } from './colors';
-import { resolveDesign, switchTemplate } from './design';
+import { resolveDesign, splitVintage, switchTemplate } from './design';
 
 const buildDesign = overrides => resolveDesign(buildLabelSettings(overrides));
 
@@ -36,3 +36,14 @@ test('switching template keeps a font and colours that the user chose', () => {
 
   expect(switchTemplate(buildDesign(choices), 'reserve')).toMatchObject(choices);
 });
+
+test('a year that ends the batch name becomes the vintage', () => {
+  expect(splitVintage('Damson 2025', 2026)).toEqual({ title: 'Damson', vintage: 2025 });
+});
+
+test.each(['Damson', '2025', 'Bin 4071'])(
+  'the name "%s" keeps the start year as its vintage',
+  title => {
+    expect(splitVintage(title, 2026)).toEqual({ title, vintage: 2026 });
+  },
+);

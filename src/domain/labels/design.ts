@@ -35,6 +35,15 @@ export function createDefaultDesign(text: LabelText): LabelDesign {
   };
 }
 
+/** Moves a year that ends `batchName` into the vintage, so that the label prints it once. */
+export function splitVintage(
+  batchName: string,
+  startYear: number,
+): Pick<LabelDesign, 'title' | 'vintage'> {
+  const [, title, year] = /^(.*\S)\s+((?:19|20)\d\d)$/.exec(batchName) ?? [];
+  return title ? { title, vintage: Number(year) } : { title: batchName, vintage: startYear };
+}
+
 /** Replaces the values that this release cannot draw, which a backup can contain, with defaults. */
 export function resolveDesign(settings: StoredDesign): LabelDesign {
   const template = TEMPLATE_IDS.find(id => id === settings.template) ?? DEFAULT_TEMPLATE_ID;
