@@ -72,6 +72,10 @@ test('every Celsius temperature is followed by its Fahrenheit equivalent', () =>
 
   expect(matches.length).toBeGreaterThan(0);
   expect(matches.map(([phrase, , , minF, maxF]) => [phrase, minF, maxF])).toEqual(
-    matches.map(([phrase, minC, maxC]) => [phrase, convertToFahrenheit(minC), convertToFahrenheit(maxC)]),
+    matches.map(([phrase, minC, maxC]) => [
+      phrase,
+      convertToFahrenheit(minC),
+      convertToFahrenheit(maxC),
+    ]),
   );
 });

@@ -1,5 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { launchApp, pressButton, pressControl, pressTab, renderApp, waitUntilIdle } from '../renderApp';
+import {
+  launchApp,
+  pressButton,
+  pressControl,
+  pressTab,
+  renderApp,
+  waitUntilIdle,
+} from '../renderApp';
 
 async function openRackingChecklist(checklistTicks = {}) {
   const services = await renderApp({ settings: { checklistTicks } });

@@ -4,19 +4,20 @@ import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } fro
 import { SCREEN_GUTTER, spacing } from '../../constants/theme';
 import type { Guide } from '../../domain/learn/content';
 import { estimateReadingMinutes } from '../../domain/learn/guideText';
+import { clampToRange } from '../../domain/ranges';
 import { useOpenContentLink } from '../../hooks/useOpenContentLink';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { GuideIllustration } from '../illustrations/guides/GuideIllustration';
 
 const CARD_GAP = 10;
-const CAROUSEL_CARD_WIDTH = 200;
-const MIN_GRID_CARD_WIDTH = 130;
-const MAX_CAROUSEL_SCALE = 1.35;
+const CAROUSEL_CARD_WIDTH = 210;
+const MIN_GRID_CARD_WIDTH = 150;
+const CAROUSEL_SCALE_RANGE = { min: 1, max: 1.33 };
 
 export function GuideCarousel({ guides }: { guides: Guide[] }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const width = CAROUSEL_CARD_WIDTH * Math.min(Math.max(fontScale, 1), MAX_CAROUSEL_SCALE);
+  const width = CAROUSEL_CARD_WIDTH * clampToRange(fontScale, CAROUSEL_SCALE_RANGE);
   return (
     <ScrollView
       horizontal
@@ -34,13 +35,13 @@ export function GuideCarousel({ guides }: { guides: Guide[] }): ReactElement {
   );
 }
 
-/** Two columns, which become one with large text. */
+/** Two columns, which become one on a narrow screen or with large text. */
 export function GuideGrid({ guides }: { guides: Guide[] }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const style: ViewStyle = {
     flexGrow: 1,
     flexBasis: '40%',
-    minWidth: MIN_GRID_CARD_WIDTH * fontScale,
+    minWidth: Math.min(MIN_GRID_CARD_WIDTH * fontScale, width - 2 * SCREEN_GUTTER),
   };
   return (
     <View style={styles.grid}>

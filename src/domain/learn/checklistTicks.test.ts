@@ -1,11 +1,16 @@
 import { listTickedStepIds, toggleTick } from './checklistTicks';
 
 test('toggleTick adds a tick and keeps those of other checklists', () => {
-  expect(toggleTick({ racking: ['wash'] }, 'bottling', 'corks')).toEqual({ racking: ['wash'], bottling: ['corks'] });
+  expect(toggleTick({ racking: ['wash'] }, 'bottling', 'corks')).toEqual({
+    racking: ['wash'],
+    bottling: ['corks'],
+  });
 });
 
 test('toggleTick removes an existing tick', () => {
-  expect(toggleTick({ racking: ['wash', 'seal'] }, 'racking', 'wash')).toEqual({ racking: ['seal'] });
+  expect(toggleTick({ racking: ['wash', 'seal'] }, 'racking', 'wash')).toEqual({
+    racking: ['seal'],
+  });
 });
 
 test('listTickedStepIds ignores a stored id that is not a step', () => {

@@ -65,6 +65,10 @@ describe('splitAtMatches', () => {
   });
 
   test('keeps the text between matches', () => {
-    expect(splitAtMatches('Bound SO₂.', 'so2').map(run => run.text)).toEqual(['Bound ', 'SO₂', '.']);
+    expect(splitAtMatches('Bound SO₂.', 'so2').map(run => run.text)).toEqual([
+      'Bound ',
+      'SO₂',
+      '.',
+    ]);
   });
 });

@@ -1,4 +1,10 @@
-import { bindUnitsToNumbers, estimateReadingMinutes, listLinkedTermIds, listPassages, parseTermLinks } from './guideText';
+import {
+  bindUnitsToNumbers,
+  estimateReadingMinutes,
+  listLinkedTermIds,
+  listPassages,
+  parseTermLinks,
+} from './guideText';
 
 const createGuide = blocks => ({ summary: 'Summary', sections: [{ heading: 'Heading', blocks }] });
 
@@ -30,5 +36,7 @@ test('estimateReadingMinutes rounds up to a whole minute', () => {
 });
 
 test('bindUnitsToNumbers binds a unit but not a word that starts like one', () => {
-  expect(bindUnitsToNumbers('4.5 L at 20 °C and 2 glasses')).toBe('4.5\u00a0L at 20\u00a0°C and 2 glasses');
+  expect(bindUnitsToNumbers('4.5 L at 20 °C and 2 glasses')).toBe(
+    '4.5\u00a0L at 20\u00a0°C and 2 glasses',
+  );
 });
