@@ -108,7 +108,7 @@ describe('definitions', () => {
   test('a definition opens its guide', async () => {
     await openLearn();
     await pressButton(/^Specific gravity/);
-    await pressButton(/^Reading a hydrometer\s?Guide/);
+    await pressButton('Guide');
     expect(await screen.findByRole('heading', { name: 'Take a reading' })).toBeOnTheScreen();
   });
 
