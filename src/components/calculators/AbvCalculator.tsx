@@ -30,7 +30,7 @@ function describeAbv(
       },
       { label: t('calculators.abv.proof'), value: formatter.formatFixed(abvPercent * 2, 1) },
     ],
-    warnings: [facts?.wasSugarAdded && t('calculators.abv.sugarAdded')],
+    warnings: [facts?.wasMustAltered && t('calculators.abv.mustAltered')],
     entry: createReadingEntry(finalSg),
   };
 }

@@ -27,7 +27,7 @@ function describeEstimate(
   const { originalBrix, currentBrix } = inputs;
   const result = estimateSgFromRefractometer({
     ...inputs,
-    wasSugarAdded: facts?.wasSugarAdded ?? false,
+    wasMustAltered: facts?.wasMustAltered ?? false,
   });
   if (result.status !== 'estimate') return createRefusal(context, result.status);
 

@@ -23,6 +23,8 @@ import type { Nutrient } from './nutrient';
 
 /** A smaller fall in SG is measurement noise. */
 const FERMENTATION_START_DROP = 0.003;
+/** The additions that change SG. */
+const GRAVITY_CATEGORIES: AdditionCategory[] = ['sugar', 'water', 'spirit'];
 
 export interface Measurement {
   value: number;
@@ -47,8 +49,8 @@ export interface BatchFacts {
   malolacticState: MalolacticState;
   hasFermentationStarted: boolean;
   isFermenting: boolean;
-  /** True when sugar was logged on a later day than the reading of `originalSg`. */
-  wasSugarAdded: boolean;
+  /** True when sugar, water or spirit was logged on a later day than `originalSg`. */
+  wasMustAltered: boolean;
   sulfiteDoses: EarlierDose[];
   sorbateDoses: EarlierDose[];
   nutrientDoses: Record<Nutrient, EarlierDose[]>;
@@ -69,7 +71,7 @@ export function deriveBatchFacts(history: BatchHistory): BatchFacts {
     volumeL,
     originalSg: originalReading?.sg ?? null,
     latestReading,
-    currentSg: getUnchangedValue(history, latestSg, ['sugar', 'water', 'spirit']),
+    currentSg: getUnchangedValue(history, latestSg, GRAVITY_CATEGORIES),
     abvPercent: estimateAbv(history),
     ph: findLatestAcidity(history, 'ph')?.value ?? null,
     taGL: getUnchangedValue(history, findLatestAcidity(history, 'taGL'), ['acid', 'water']),
@@ -77,9 +79,9 @@ export function deriveBatchFacts(history: BatchHistory): BatchFacts {
     malolacticState: getMalolacticState(operations),
     hasFermentationStarted,
     isFermenting: hasFermentationStarted && deriveStage(history) === 'fermenting',
-    wasSugarAdded:
+    wasMustAltered:
       originalReading !== undefined &&
-      findAdditions(history, 'sugar').some(
+      findAdditions(history, ...GRAVITY_CATEGORIES).some(
         ({ addedAt }) => countCalendarDays(originalReading.takenAt, addedAt) > 0,
       ),
     sulfiteDoses,

@@ -3,19 +3,19 @@ import { isInRange, SG_RANGE } from '../ranges';
 
 export type RefractometerResult =
   | { status: 'estimate'; sg: number }
-  | { status: 'sugarAdded' | 'aboveOriginalBrix' | 'implausibleSg' };
+  | { status: 'mustAltered' | 'aboveOriginalBrix' | 'implausibleSg' };
 
 export function estimateSgFromRefractometer({
   originalBrix,
   currentBrix,
-  wasSugarAdded,
+  wasMustAltered,
 }: {
   originalBrix: number;
   currentBrix: number;
-  /** True when sugar went in after `originalBrix` was measured. */
-  wasSugarAdded: boolean;
+  /** True when sugar, water or spirit went in after `originalBrix` was measured. */
+  wasMustAltered: boolean;
 }): RefractometerResult {
-  if (wasSugarAdded) return { status: 'sugarAdded' };
+  if (wasMustAltered) return { status: 'mustAltered' };
   if (currentBrix > originalBrix) return { status: 'aboveOriginalBrix' };
   const sg = correctRefractometerBrix({ originalBrix, currentBrix });
   return isInRange(sg, SG_RANGE) ? { status: 'estimate', sg } : { status: 'implausibleSg' };

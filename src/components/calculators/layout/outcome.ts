@@ -63,7 +63,7 @@ const REFUSAL_TONES: Record<RefusalReason, Refusal['tone']> = {
   aboveOriginalBrix: 'warning',
   finalNotLower: 'warning',
   implausibleSg: 'warning',
-  sugarAdded: 'warning',
+  mustAltered: 'warning',
   targetNotAboveWater: 'warning',
   targetNotBetween: 'warning',
   targetNotHigher: 'warning',
