@@ -1,5 +1,14 @@
 import type { Page } from '@playwright/test';
-import { enterText, openApp, openBatch, pressButton, pressRadio, test } from '../preview';
+import {
+  enterText,
+  openApp,
+  openBatch,
+  pressButton,
+  pressRadio,
+  pressTab,
+  setControl,
+  test,
+} from '../preview';
 import { captureMainScreen, captureScreen, scrollScreen } from './capture';
 
 const EXAMPLES: [name: string, title: string, values: Record<string, string>][] = [
@@ -59,6 +68,7 @@ test('Calculator list', async ({ page }) => {
 
 test('Sulfite with a batch', async ({ page }) => {
   await openApp(page);
+  await pressTab(page, 'More');
   await openCalculator(page, 'Sulfite dose');
   await captureScreen(page, 'calculator-empty');
   await pressButton(page, /^Choose a batch/);
@@ -108,4 +118,23 @@ test('Calculators opened from a batch', async ({ page }) => {
   await captureScreen(page, 'calculators-batch');
   await pressButton(page, /^Sulfite dose/);
   await captureScreen(page, 'calculator-sulfite-batch');
+});
+
+test('Batch picker in a large cellar', async ({ page }) => {
+  await openApp(page, 'large');
+  await pressTab(page, 'More');
+  await openCalculator(page, 'Bottle count');
+  await pressButton(page, /^Choose a batch/);
+  await captureScreen(page, 'calculator-batch-search');
+  await setControl(page, 'storage', 'readsFail');
+  await pressButton(page, /(Started|Finished batch)/);
+  await page.getByText(/^That batch couldn't be loaded/).waitFor();
+  await captureScreen(page, 'calculator-batch-failed');
+});
+
+test('Calculator opened on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, 'empty');
+  await openCalculator(page, 'Sulfite dose');
+  await captureScreen(page, 'calculator-small-phone');
 });

@@ -74,6 +74,17 @@ test.each([
   expect(screen.getByRole('button', { name: 'Use in batch' })).toBeDisabled();
 });
 
+test('back-sweetening after malolactic fermentation does not advise sorbate', async () => {
+  await openBatchCalculator(/^Back-sweetening/, {
+    cellarOperations: [buildOperation({ kind: 'mlfEnd' })],
+  });
+
+  await enterValues({ 'Gravity now': '0.995', 'Target gravity': '1.005' });
+
+  expect(screen.getByText(/can't be stabilised/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Add both sulfite and sorbate/)).toBeNull();
+});
+
 test('earlier sulfite doses count toward the total limit', async () => {
   const dose = buildAddition({ category: 'sulfite', amount: 5, addedAt: getDaysAgo(8) });
 

@@ -76,6 +76,7 @@ function describeSweetening(
   const { massG, finalVolumeL } = result;
   const isStabilized =
     facts !== null && facts.sorbateDoses.length > 0 && facts.sulfiteDoses.length > 0;
+  const hasHadMalolactic = facts !== null && facts.malolacticState !== 'none';
   const ingredient = t(`calculators.ingredients.${sweetener}`);
   return {
     ...describeMassDose(context, { massG, volumeL, ingredient, category: 'sugar' }),
@@ -96,7 +97,14 @@ function describeSweetening(
             ),
           },
     ],
-    warnings: [!isStabilized && t('calculators.backSweetening.stabiliseFirst')],
+    warnings: [
+      !isStabilized &&
+        t(
+          hasHadMalolactic
+            ? 'calculators.backSweetening.afterMalolactic'
+            : 'calculators.backSweetening.stabiliseFirst',
+        ),
+    ],
     notes: [t('calculators.backSweetening.confirmStable')],
   };
 }

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Dimensions } from 'react-native';
 import type { InputName, Inputs } from '../../../domain/calculators/inputs';
 import type { CalculatorId } from '../../../domain/contentIds';
 import type { CalculatorContext } from '../../../hooks/calculatorFieldFactory';
@@ -8,12 +9,16 @@ import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { Notice } from '../../common/Notice';
 import { Screen } from '../../common/Screen';
 import { ScreenHeader } from '../../common/ScreenHeader';
+import { CALCULATOR_DETAILS } from '../calculatorDetails';
 import { BatchSelector } from './BatchSelector';
 import { InputRow } from './InputRow';
 import { MethodRow } from './MethodRow';
 import { listPresentItems, type Outcome } from './outcome';
 import { ResultCard, ResultSummary } from './ResultCard';
 import { UseInBatchButton } from './UseInBatchButton';
+
+/** On a shorter screen the batch selector follows the inputs, so that the first ones are in view. */
+const MIN_TALL_SCREEN_HEIGHT = 640;
 
 export interface CalculatorProps {
   calculatorId: CalculatorId;
@@ -41,6 +46,8 @@ export function CalculatorLayout<Name extends InputName>({
 }: CalculatorLayoutProps<Name>): ReactElement {
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
+  // Read once: moving the selector after a resize would remount it and close its picker.
+  const [isTallScreen] = useState(() => Dimensions.get('window').height >= MIN_TALL_SCREEN_HEIGHT);
   const names = rows.flat();
   const inputs = form.parseInputs(names);
   const outcome = inputs && describeOutcome(inputs, form.context);
@@ -48,6 +55,7 @@ export function CalculatorLayout<Name extends InputName>({
   const prompt = invalidName
     ? describeInvalidInput(form.context, invalidName)
     : t(`calculators.${calculatorId}.prompt`);
+  const batchSelector = <BatchSelector form={form} names={names} onSelectBatch={onSelectBatch} />;
 
   return (
     <Screen
@@ -66,15 +74,16 @@ export function CalculatorLayout<Name extends InputName>({
         </>
       }
     >
-      <ResultCard outcome={outcome} prompt={prompt} />
+      <ResultCard outcome={outcome} icon={CALCULATOR_DETAILS[calculatorId].icon} prompt={prompt} />
       {listPresentItems(outcome?.warnings).map((message, index) => (
         <Notice key={index} message={message} />
       ))}
-      <BatchSelector form={form} names={names} onSelectBatch={onSelectBatch} />
+      {isTallScreen && batchSelector}
       {rows.map(row => (
         <InputRow key={row.join()} form={form} names={row} />
       ))}
       {children}
+      {!isTallScreen && batchSelector}
       {listPresentItems(outcome?.notes).map((message, index) => (
         <Notice key={index} tone="neutral" message={message} />
       ))}

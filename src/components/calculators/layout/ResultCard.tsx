@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../../constants/icons';
 import { applyAlpha, colors, radius, spacing } from '../../../constants/theme';
 import { AppText } from '../../common/AppText';
 import { Card, Divider } from '../../common/Card';
@@ -20,30 +20,38 @@ const MAX_DISPLAY_LENGTH = 9;
 interface ResultCardProps {
   /** Null while an input is empty or invalid. */
   outcome: Outcome | null;
+  icon: IconName;
   /** Says what the result still needs. */
   prompt: string;
 }
 
-export function ResultCard({ outcome, prompt }: ResultCardProps): ReactElement {
-  const { t } = useTranslation();
-  if (outcome?.status === 'refusal') return <RefusalCard refusal={outcome} />;
+export function ResultCard({ outcome, icon, prompt }: ResultCardProps): ReactElement {
+  if (!outcome) {
+    return (
+      <Card variant="hero" style={[styles.card, styles.prompt]}>
+        <IconTile name={icon} size={52} />
+        <AppText color="textSoft" isCentered>
+          {prompt}
+        </AppText>
+      </Card>
+    );
+  }
+  if (outcome.status === 'refusal') return <RefusalCard refusal={outcome} />;
 
-  const statistics = listPresentItems(outcome?.statistics);
-  const caption = outcome ? outcome.caption : prompt;
+  const statistics = listPresentItems(outcome.statistics);
   return (
     <Card variant="hero" style={styles.card}>
       <View accessible aria-live="polite">
         <AppText variant="label" color="accent">
-          {outcome?.label ?? t('calculators.result.title')}
+          {outcome.label}
         </AppText>
         <AppText
-          variant={outcome && outcome.value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-          color={outcome ? 'text' : 'placeholder'}
+          variant={outcome.value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
           isTabular
         >
-          {outcome?.value ?? '–'}
+          {outcome.value}
         </AppText>
-        {caption ? <AppText color="textSoft">{caption}</AppText> : null}
+        <AppText color="textSoft">{outcome.caption}</AppText>
       </View>
       {statistics.length > 0 && (
         <>
@@ -96,6 +104,7 @@ export function ResultSummary({ outcome }: { outcome: Outcome }): ReactElement {
 const styles = StyleSheet.create({
   // Every state is about as tall as an answer with statistics, so the inputs stay put during typing.
   card: { minHeight: 209, justifyContent: 'center' },
+  prompt: { alignItems: 'center' },
   refusal: { gap: spacing.md, padding: spacing.xl, borderRadius: radius.hero },
   refusalHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   refusalTitle: { flex: 1 },

@@ -40,7 +40,7 @@ export interface Answer extends Remarks {
   status: 'answer';
   label: string;
   value: string;
-  caption?: string;
+  caption: string;
   statistics?: OptionalItems<Statistic>;
   entry: BatchEntry;
 }
