@@ -89,6 +89,18 @@ test('Label Designer without a saved label or photos', async ({ page }) => {
   await captureScreen(page, 'label-camera-denied');
 });
 
+test('Label Designer at 200% text', async ({ page }) => {
+  await setControl(page, 'textScale', '2');
+  await page.reload();
+  await openLabelDesigner(page);
+  for (const tab of ['Template', 'Colours', 'Font', 'Image']) {
+    await pressTab(page, tab);
+    await captureScreen(page, `label-large-text-${tab.toLowerCase()}`);
+  }
+  await pressButton(page, 'Print labels');
+  await captureScreen(page, 'label-large-text-print');
+});
+
 for (const [storage, name] of [
   ['readsHang', 'label-loading'],
   ['readsFail', 'label-error'],

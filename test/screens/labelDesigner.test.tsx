@@ -87,7 +87,7 @@ test('saving an invalid vintage from another tab shows the error', async () => {
 test('a colour slider changes the selected colour only', async () => {
   const services = await renderLabelDesigner();
   await pressTab('Colours');
-  await pressRadio('Text and artwork');
+  await pressRadio('Lettering');
 
   fireEvent(screen.getByLabelText('Lightness'), 'valueChange', 0);
   await pressButton('Save');
