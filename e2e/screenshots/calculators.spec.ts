@@ -126,6 +126,8 @@ test('Batch picker in a large cellar', async ({ page }) => {
   await openCalculator(page, 'Bottle count');
   await pressButton(page, /^Choose a batch/);
   await captureScreen(page, 'calculator-batch-search');
+  // The Cellar has cached its first batches, so only a later one needs a query.
+  await page.getByRole('searchbox').fill('No. 40');
   await setControl(page, 'storage', 'readsFail');
   await pressButton(page, /(Started|Finished batch)/);
   await page.getByText(/^That batch couldn't be loaded/).waitFor();
