@@ -42,7 +42,8 @@ export function followTextScale(): void {
   const readScale = (): number => Number(readControl('textScale'));
   const getDimensions = Dimensions.get;
   const addListener = Dimensions.addEventListener;
-  Dimensions.get = name => ({ ...getDimensions(name), fontScale: readScale() });
+  // useWindowDimensions needs the same object from each call.
+  Dimensions.get = name => Object.assign(getDimensions(name), { fontScale: readScale() });
   Dimensions.addEventListener = (type, listener) =>
     addListener(type, () =>
       listener({ window: Dimensions.get('window'), screen: Dimensions.get('screen') }),
