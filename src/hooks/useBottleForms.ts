@@ -29,6 +29,11 @@ type LotForm<Field extends keyof BottleLot> = RecordForm<
   Pick<BottleLot, Field>
 >;
 
+export interface BottlingPrefill {
+  sizeMl: number;
+  count: number;
+}
+
 interface BottlingForm extends LotForm<BottlingField> {
   /** Null when the batch has no volume. */
   unbottledVolumeL: number | null;
@@ -46,7 +51,11 @@ function createBottlingSchema(fields: FieldSchemas) {
 }
 
 /** The form that creates a lot. `lots` are the batch's existing lots. */
-export function useBottlingForm(history: BatchHistory, lots: BottleLot[]): BottlingForm {
+export function useBottlingForm(
+  history: BatchHistory,
+  lots: BottleLot[],
+  prefill?: BottlingPrefill,
+): BottlingForm {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock } = useServices();
@@ -83,8 +92,8 @@ export function useBottlingForm(history: BatchHistory, lots: BottleLot[]): Bottl
     schema,
     defaultValues: {
       bottledAt: clock.getNow().toISOString(),
-      sizeMl: String(DEFAULT_BOTTLE_SIZE_ML),
-      countStart: formatCount(suggestCount(String(DEFAULT_BOTTLE_SIZE_ML))),
+      sizeMl: String(prefill?.sizeMl ?? DEFAULT_BOTTLE_SIZE_ML),
+      countStart: formatCount(prefill?.count ?? suggestCount(String(DEFAULT_BOTTLE_SIZE_ML))),
     },
     onSave: async details => {
       if (!(await confirmRisks(details.bottledAt))) return 'keepOpen';

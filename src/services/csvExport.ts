@@ -3,6 +3,7 @@ import type { ExportOutcome } from '../device/documentExchange';
 import { createExportFileName } from '../domain/fileNames';
 import type { Batch } from '../domain/records/batch';
 import type { AppServices } from './appServices';
+import { writeExportFile } from './exportFiles';
 
 /** Writes the batch as CSV and hands the file to the system's save sheet. Failures reject. */
 export async function exportBatchCsv(
@@ -13,15 +14,8 @@ export async function exportBatchCsv(
   const entries = await database.transaction(transaction =>
     loadBatchEntries(transaction, batch.id),
   );
-  const path = `${fileSystem.cacheDirectory}/${createExportFileName(batch.name, 'csv')}`;
-  try {
-    await fileSystem.writeFile(
-      path,
-      formatBatchCsv(batch, entries, locale.decimalSeparator),
-      'utf8',
-    );
-    return await documents.saveDocument({ path, mimeType: 'text/csv' });
-  } finally {
-    await fileSystem.removePath(path);
-  }
+  const content = formatBatchCsv(batch, entries, locale.decimalSeparator);
+  const fileName = createExportFileName(batch.name, 'csv');
+  const path = await writeExportFile(fileSystem, fileName, content, 'utf8');
+  return documents.saveDocument({ path, mimeType: 'text/csv' });
 }

@@ -1,12 +1,12 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import type { ExportOutcome } from '../device/documentExchange';
-import type { FileSystem } from '../device/fileSystem';
 import type { CaptureOptions } from '../device/viewCapture';
 import { createExportFileName } from '../domain/fileNames';
 import { LABEL_HEIGHT, LABEL_WIDTH } from '../domain/labels/geometry';
 import type { SheetOptions } from '../domain/labels/sheetLayout';
 import type { AppServices } from './appServices';
+import { writeExportFile } from './exportFiles';
 import { createLabelSheetPdf } from './labelSheetPdf';
 
 export interface LabelExport {
@@ -14,11 +14,6 @@ export interface LabelExport {
   title: string;
   /** Null exports a single image. */
   sheet: SheetOptions | null;
-}
-
-/** Holds shared files, which the receiving app can still read after the share sheet closes. */
-export function getLabelExportDirectory(fileSystem: FileSystem): string {
-  return `${fileSystem.cacheDirectory}/labels`;
 }
 
 /** Renders `view`, which shows the label at print size, and opens the share sheet. */
@@ -32,10 +27,8 @@ export async function shareLabel(
   const imageBase64 = await captureLabel(services, view, sheet ? 'jpg' : 'png');
   const content = sheet ? await createLabelSheetPdf(imageBase64, sheet) : imageBase64;
 
-  const directory = getLabelExportDirectory(fileSystem);
-  const path = `${directory}/${createExportFileName(title, sheet ? 'pdf' : 'png')}`;
-  await fileSystem.createDirectory(directory);
-  await fileSystem.writeFile(path, content, 'base64');
+  const fileName = createExportFileName(title, sheet ? 'pdf' : 'png');
+  const path = await writeExportFile(fileSystem, fileName, content, 'base64');
   return documents.shareDocument({ path, mimeType: sheet ? 'application/pdf' : 'image/png' });
 }
 

@@ -13,21 +13,30 @@ import type { BatchHistory } from '../../domain/history/batchHistory';
 import { BOTTLE_COUNT_RANGE } from '../../domain/ranges';
 import type { BottleLot } from '../../domain/records/bottleLot';
 import { useBatchHistory } from '../../hooks/useBatches';
-import { useAdjustLotForm, useBottlingForm } from '../../hooks/useBottleForms';
+import {
+  useAdjustLotForm,
+  useBottlingForm,
+  type BottlingPrefill,
+} from '../../hooks/useBottleForms';
 import { useInventoryItem, useInventoryItems } from '../../hooks/useBottleLots';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
 
 export function BottleFormScreen({ route }: ScreenProps<'BottleForm'>): ReactElement {
-  const { batchId, lotId } = route.params;
+  const { batchId, lotId, prefill } = route.params;
   return lotId === undefined ? (
-    <BottlingLoader batchId={batchId} />
+    <BottlingLoader batchId={batchId} prefill={prefill} />
   ) : (
     <AdjustLotLoader batchId={batchId} lotId={lotId} />
   );
 }
 
-function BottlingLoader({ batchId }: { batchId: string }): ReactElement {
+interface BottlingLoaderProps {
+  batchId: string;
+  prefill?: BottlingPrefill;
+}
+
+function BottlingLoader({ batchId, prefill }: BottlingLoaderProps): ReactElement {
   const { t } = useTranslation();
   const historyQuery = useBatchHistory(batchId);
   const itemsQuery = useInventoryItems(batchId);
@@ -36,7 +45,9 @@ function BottlingLoader({ batchId }: { batchId: string }): ReactElement {
     <QueryScreen title={title} query={historyQuery}>
       {history => (
         <QueryScreen title={title} query={itemsQuery}>
-          {items => <BottlingForm history={history} lots={items.map(item => item.lot)} />}
+          {items => (
+            <BottlingForm history={history} lots={items.map(item => item.lot)} prefill={prefill} />
+          )}
         </QueryScreen>
       )}
     </QueryScreen>
@@ -55,14 +66,16 @@ function AdjustLotLoader({ batchId, lotId }: { batchId: string; lotId: string })
 interface BottlingFormProps {
   history: BatchHistory;
   lots: BottleLot[];
+  prefill?: BottlingPrefill;
 }
 
-function BottlingForm({ history, lots }: BottlingFormProps): ReactElement {
+function BottlingForm({ history, lots, prefill }: BottlingFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatVolume } = useFormatter();
   const { control, submission, unbottledVolumeL, suggestedCount, riskMessages } = useBottlingForm(
     history,
     lots,
+    prefill,
   );
 
   function getCountHint(): string | undefined {
