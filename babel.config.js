@@ -1,5 +1,11 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // With the version known, Babel imports its newer helpers instead of inlining them in each file.
+      { enableBabelRuntime: require('@babel/runtime/package.json').version },
+    ],
+  ],
   // zod uses `export * as name`, which the preset does not transform.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
   env: {
