@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../context/DialogContext';
 import { useServices } from '../context/ServicesContext';
 import { useShowToast } from '../context/ToastContext';
 import { findBatchHistory, listActiveBatchHistories } from '../database/batchHistoryRepository';
 import { countActiveBatches, listBatches } from '../database/batchRepository';
+import type { Database } from '../database/client';
 import { canActivateBatch } from '../domain/freeTier';
 import type { BatchHistory } from '../domain/history/batchHistory';
 import type { Batch, BatchDetails } from '../domain/records/batch';
@@ -27,12 +28,19 @@ export function useBatches(): UseQueryResult<Batch[]> {
 }
 
 /** The data is null when `batchId` is undefined or names no batch. */
-export function useBatchHistory(batchId: string | undefined): UseQueryResult<BatchHistory | null> {
-  const { database } = useServices();
-  return useQuery({
+export function createBatchHistoryQuery(
+  database: Database,
+  batchId: string | undefined,
+): UseQueryOptions<BatchHistory | null> {
+  return {
     queryKey: createBatchKey(batchId ?? '', 'history'),
     queryFn: () => (batchId === undefined ? null : findBatchHistory(database, batchId)),
-  });
+  };
+}
+
+export function useBatchHistory(batchId: string | undefined): UseQueryResult<BatchHistory | null> {
+  const { database } = useServices();
+  return useQuery(createBatchHistoryQuery(database, batchId));
 }
 
 export function useActiveBatchHistories(): UseQueryResult<BatchHistory[]> {

@@ -14,6 +14,8 @@ type SaveOutcome = void | 'keepOpen' | (() => void);
 interface RecordFormOptions<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;
   defaultValues: DefaultValues<Values>;
+  /** Arms the guard before the form is dirty, so that the first keystroke re-renders no navigator. */
+  isGuardArmed?: boolean;
   /**
    * Writes the record; a rejection keeps the form open with an error. A field shows a rounded value,
    * so keep the stored value of a field for which `isChanged` is false.
@@ -43,13 +45,14 @@ export interface RecordForm<Values extends FieldValues, Output> extends UseFormR
 export function useRecordForm<Values extends FieldValues, Output>({
   schema,
   defaultValues,
+  isGuardArmed,
   onSave,
 }: RecordFormOptions<Values, Output>): RecordForm<Values, Output> {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const reportFailure = useReportFailure();
   const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
-  const leave = useUnsavedChangesGuard(form.formState.isDirty);
+  const leave = useUnsavedChangesGuard(form.formState.isDirty, isGuardArmed);
   const [saveState, setSaveState] = useState<'idle' | 'saving' | 'failed'>('idle');
   // A ref, because a second tap can arrive before the next render. It stays set while the form closes.
   const isLocked = useRef(false);

@@ -5,16 +5,21 @@ import { useDialogs } from '../context/DialogContext';
 
 /**
  * Asks before any navigation removes a screen that has unsaved changes. Returns a function that
- * runs a navigation without asking, for use after a save or a delete.
+ * runs a navigation without asking, for use after a save or a delete. With `isArmed`, an unchanged
+ * screen is intercepted too, and then leaves without a question.
  */
-export function useUnsavedChangesGuard(hasChanges: boolean): (navigate: () => void) => void {
+export function useUnsavedChangesGuard(
+  hasChanges: boolean,
+  isArmed = false,
+): (navigate: () => void) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm } = useDialogs();
   const isBypassed = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
+  usePreventRemove(hasChanges || isArmed, async ({ data }) => {
     const shouldLeave =
+      !hasChanges ||
       isBypassed.current ||
       (await confirm({
         title: t('common.form.discardTitle'),

@@ -5,7 +5,7 @@ import { filterAdditions, type BatchHistory } from './batchHistory';
 
 export type BatchStage = 'fermenting' | 'ageing' | 'bottled' | 'finished';
 
-const DRY_SG = 1;
+export const DRY_SG = 1;
 const DRY_DAY_COUNT = 3;
 const PLATEAU_MAX_SG = 1.02;
 const PLATEAU_DAY_COUNT = 14;
