@@ -78,6 +78,9 @@ test('Guide from the empty Cellar', async ({ page }) => {
   await pressButton(page, /guide/i);
   await expect(page.getByRole('heading', { name: 'Your first batch' })).toBeVisible();
   await captureMainScreen(page, 'guide');
+  await setControl(page, 'textScale', '2');
+  await page.getByText('White sugar').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guide-table.large-text');
 });
 
 test('Glossary', async ({ page }) => {
