@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { bindUnitsToNumbers } from '../../domain/learn/guideText';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../common/Card';
+
+/** The narrowest window, at the default text size, in which three columns hold whole words. */
+const MIN_THREE_COLUMN_WIDTH = 370;
 
 export function GuideTable({
   columns,
@@ -14,6 +17,10 @@ export function GuideTable({
   rows: string[][];
 }): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_THREE_COLUMN_WIDTH;
+  const getCellStyle = (index: number): TextStyle =>
+    isNarrow && index === 0 ? styles.fullWidthCell : styles.cell;
   // A phone's screen reader has no table semantics, so each row is read with its column names.
   const describeRow = (row: string[]): string =>
     row
@@ -23,9 +30,9 @@ export function GuideTable({
   return (
     <RowGroup>
       <View aria-hidden style={styles.row}>
-        {columns.map(column => (
-          <AppText key={column} variant="label" color="accent" style={styles.cell}>
-            {column}
+        {columns.map((column, index) => (
+          <AppText key={column} variant="label" color="accent" style={getCellStyle(index)}>
+            {bindUnitsToNumbers(column)}
           </AppText>
         ))}
       </View>
@@ -36,7 +43,7 @@ export function GuideTable({
               key={index}
               variant={index === 0 ? 'caption' : 'label'}
               color={index === 0 ? 'textSoft' : 'text'}
-              style={styles.cell}
+              style={getCellStyle(index)}
             >
               {bindUnitsToNumbers(value)}
             </AppText>
@@ -48,6 +55,13 @@ export function GuideTable({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  cell: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  cell: { flexGrow: 1, flexBasis: '25%' },
+  fullWidthCell: { width: '100%' },
 });
