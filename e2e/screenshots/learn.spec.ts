@@ -78,7 +78,12 @@ test('Guide from the empty Cellar', async ({ page }) => {
   await pressButton(page, /guide/i);
   await expect(page.getByRole('heading', { name: 'Your first batch' })).toBeVisible();
   await captureMainScreen(page, 'guide');
+});
+
+test('Guide table with large text', async ({ page }) => {
+  await openLearn(page);
   await setControl(page, 'textScale', '2');
+  await pressButton(page, /^Your first batch/);
   await page.getByText('White sugar').scrollIntoViewIfNeeded();
   await captureScreen(page, 'guide-table.large-text');
 });
