@@ -95,8 +95,8 @@ test('Sulfite limits', async ({ page }) => {
   await enterText(page, 'pH', '3.9');
   await captureScreen(page, 'calculator-capped');
   await pressButton(page, 'Use in batch');
-  await captureScreen(page, 'calculator-batch-picker-empty');
-  await pressButton(page, 'Close');
+  await captureScreen(page, 'calculator-no-batches');
+  await pressButton(page, 'Cancel');
   await enterText(page, 'pH', '3.3');
   await enterText(page, 'Free SO₂ now', '30');
   await captureScreen(page, 'calculator-nothing-needed');
@@ -129,7 +129,7 @@ test('Batch picker in a large cellar', async ({ page }) => {
   // The Cellar has cached its first batches, so only a later one needs a query.
   await page.getByRole('searchbox').fill('No. 40');
   await setControl(page, 'storage', 'readsFail');
-  await pressButton(page, /(Started|Finished batch)/);
+  await pressButton(page, /No\. 40/);
   await page.getByText(/^That batch couldn't be loaded/).waitFor();
   await captureScreen(page, 'calculator-batch-failed');
 });

@@ -2,9 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
 import { useShowToast } from '../context/ToastContext';
-import { findBatchHistory } from '../database/batchHistoryRepository';
 import { deriveBatchFacts, type BatchFacts } from '../domain/calculators/batchFacts';
-import { createBatchKey } from './journalCache';
+import { createBatchHistoryQuery } from './useBatches';
 
 /**
  * Returns a function that loads a batch into the cache that `useBatchHistory` reads. When the batch
@@ -18,10 +17,7 @@ export function useLoadBatchFacts(): (batchId: string) => Promise<BatchFacts | n
 
   return async batchId => {
     try {
-      const history = await queryClient.fetchQuery({
-        queryKey: createBatchKey(batchId, 'history'),
-        queryFn: () => findBatchHistory(database, batchId),
-      });
+      const history = await queryClient.fetchQuery(createBatchHistoryQuery(database, batchId));
       if (history) return deriveBatchFacts(history);
       showToast({ message: t('common.states.missingMessage'), isError: true });
     } catch {

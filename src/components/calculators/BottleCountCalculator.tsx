@@ -38,6 +38,6 @@ function describeBottleCount(
       { label: t('calculators.bottleCount.remainder'), value: formatMl(remainderMl) },
     ],
     notes: [t('calculators.bottleCount.lossNote')],
-    entry: { type: 'bottling' },
+    entry: { type: 'bottling', prefill: { sizeMl: inputs.bottleSizeMl, count: bottleCount } },
   };
 }

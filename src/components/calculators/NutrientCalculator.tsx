@@ -58,6 +58,7 @@ function describeNutrient(
       },
     ],
     warnings: [
+      facts?.hasFermentationStarted && !facts.isFermenting && t('calculators.nutrient.fermented'),
       deficitMgL !== null &&
         Math.round(deficitMgL) > 0 &&
         t('calculators.nutrient.deficit', {

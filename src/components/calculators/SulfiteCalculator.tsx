@@ -112,6 +112,10 @@ function describeWineDose(
     warnings: [
       'isCapped' in result && result.isCapped && t('calculators.sulfite.capped'),
       isUntested && earlierDoses && `${t('calculators.sulfite.untested')} ${earlierDoses}`,
+      facts &&
+        !input.isRedWine &&
+        inputs.protectionLevel === 'red' &&
+        t('calculators.sulfite.notRed'),
       isDose && facts?.isFermenting && t('calculators.sulfite.fermenting'),
       describeUncountedDoses(context),
     ],

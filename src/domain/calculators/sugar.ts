@@ -12,8 +12,8 @@ export const SWEETENERS = ['sugar', 'honey'] as const;
 export type Sweetener = (typeof SWEETENERS)[number];
 
 export const MAX_BRIX = 40;
-/** The final SG that potential alcohol assumes. */
-const DRY_SG = 0.995;
+/** The SG at which potential alcohol assumes that fermentation ends. */
+const TYPICAL_FINAL_SG = 0.995;
 
 /** Compares at the displayed precision, because 40 Brix converts to SG and back as 40.04. */
 export function isAboveMaxBrix(brix: number): boolean {
@@ -49,7 +49,7 @@ export function calculateSugarGL(brix: number): number {
 
 /** Returns the percent ABV of a must at `sg` once it has fermented dry. */
 export function calculatePotentialAbv(sg: number): number {
-  return Math.max(0, (sg - DRY_SG) * ABV_PER_SG);
+  return Math.max(0, (sg - TYPICAL_FINAL_SG) * ABV_PER_SG);
 }
 
 interface GravityChange {

@@ -4,11 +4,11 @@ import { Keyboard } from 'react-native';
 import { colors } from '../../../constants/theme';
 import type { InputName } from '../../../domain/calculators/inputs';
 import type { CalculatorForm } from '../../../hooks/useCalculatorForm';
+import { BatchPickerSheet } from '../../batches/BatchPickerSheet';
 import { RowGroup } from '../../common/Card';
 import { Icon } from '../../common/Icon';
 import { ListRow } from '../../common/ListRow';
 import { Vessel } from '../../illustrations/Vessel';
-import { BatchPicker } from './BatchPicker';
 
 interface BatchSelectorProps {
   form: CalculatorForm;
@@ -46,11 +46,12 @@ export function BatchSelector({ form, names, onSelectBatch }: BatchSelectorProps
           }}
         />
       </RowGroup>
-      <BatchPicker
+      <BatchPickerSheet
         isVisible={isPickerVisible}
         title={t('calculators.batch.choose')}
         selectedBatchId={batch?.id}
-        onSelect={onSelectBatch}
+        noneLabel={batch && t('calculators.batch.clear')}
+        onSelect={selectedBatch => onSelectBatch(selectedBatch?.id)}
         onRequestClose={() => setIsPickerVisible(false)}
       />
     </>

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDialogs } from '../../../context/DialogContext';
 import type { BatchFacts } from '../../../domain/calculators/batchFacts';
+import type { Batch } from '../../../domain/records/batch';
 import type { CalculatorContext } from '../../../hooks/calculatorFieldFactory';
+import { useBatches, useStartBatch } from '../../../hooks/useBatches';
 import { useLoadBatchFacts } from '../../../hooks/useLoadBatchFacts';
+import { BatchPickerSheet } from '../../batches/BatchPickerSheet';
 import { Button } from '../../common/Button';
-import { BatchPicker } from './BatchPicker';
 import { listPresentItems, type BatchEntry, type Outcome } from './outcome';
 
 /** A dose for a volume that differs from the batch's by more than this share needs confirmation. */
@@ -32,10 +34,14 @@ export function UseInBatchButton({
   const navigation = useNavigation();
   const { confirm } = useDialogs();
   const loadBatchFacts = useLoadBatchFacts();
+  const startBatch = useStartBatch();
+  const isCellarEmpty = useBatches().data?.length === 0;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   function openEntryForm(batchId: string, entry: BatchEntry): void {
-    if (entry.type === 'bottling') navigation.navigate('BottleForm', { batchId });
+    if (entry.type === 'bottling') {
+      navigation.navigate('BottleForm', { batchId, prefill: entry.prefill });
+    }
     if (entry.type === 'reading') {
       navigation.navigate('ReadingForm', { batchId, prefill: entry.prefill });
     }
@@ -82,14 +88,24 @@ export function UseInBatchButton({
     if (isConfirmed) openEntryForm(id, batchOutcome.entry);
   }
 
+  async function offerNewBatch(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('calculators.batch.emptyTitle'),
+      message: t('calculators.batch.emptyMessage'),
+      confirmLabel: t('batches.cellar.startBatch'),
+    });
+    if (isConfirmed) startBatch();
+  }
+
   function handlePress(): void {
     Keyboard.dismiss();
     if (context.facts) void sendToBatch(context.facts);
+    else if (isCellarEmpty) void offerNewBatch();
     else setIsPickerVisible(true);
   }
 
-  async function handleSelect(batchId: string | undefined): Promise<void> {
-    const facts = batchId && (await loadBatchFacts(batchId));
+  async function handleSelect(batch: Batch | null): Promise<void> {
+    const facts = batch && (await loadBatchFacts(batch.id));
     if (facts) await sendToBatch(facts);
   }
 
@@ -100,7 +116,7 @@ export function UseInBatchButton({
         isDisabled={outcome?.status !== 'answer'}
         onPress={handlePress}
       />
-      <BatchPicker
+      <BatchPickerSheet
         isVisible={isPickerVisible}
         title={t('calculators.send.pickerTitle')}
         onSelect={handleSelect}

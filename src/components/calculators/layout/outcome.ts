@@ -8,6 +8,7 @@ import { clampToRange, SG_RANGE } from '../../../domain/ranges';
 import type { Addition, AdditionUnit } from '../../../domain/records/addition';
 import { convertFromGrams } from '../../../domain/units';
 import type { CalculatorContext } from '../../../hooks/calculatorFieldFactory';
+import type { BottlingPrefill } from '../../../hooks/useBottleForms';
 import type { englishStrings } from '../../../i18n/en';
 import { joinCaption } from '../../../i18n/formatter';
 import type { ReadingPrefill } from '../../../navigation/routes/journalRoutes';
@@ -20,7 +21,7 @@ type AdditionPrefill = Pick<Addition, 'ingredient' | 'amount' | 'unit' | 'catego
 export type BatchEntry =
   | { type: 'reading'; prefill: ReadingPrefill }
   | { type: 'addition'; prefill: AdditionPrefill; volumeL: number }
-  | { type: 'bottling' };
+  | { type: 'bottling'; prefill: BottlingPrefill };
 
 /** A false or absent item is left out, so that a condition can stand in the list. */
 export type OptionalItems<Item> = (Item | false | null | undefined)[];
