@@ -2,12 +2,11 @@ import { countCalendarDays, getDayIndex } from '../dates';
 import { calculateSgDrop } from '../gravity';
 import { filterAdditions, type BatchHistory } from '../history/batchHistory';
 import { getMalolacticState } from '../history/cellarState';
-import { findDryReading } from '../history/stage';
+import { DRY_SG, findDryReading } from '../history/stage';
 import type { CellarOperation, OperationKind } from '../records/cellarOperation';
 import { calculateGravityTrend, findWindowStart } from './gravityTrend';
 import type { Finding } from './suggestion';
 
-const DRY_SG = 1;
 const TOPPING_INTERVAL_DAYS = 30;
 const SULFITE_INTERVAL_DAYS = 60;
 const STABLE_DAY_COUNT = 7;

@@ -24,6 +24,18 @@ const buildDatedAddition = (category, dayCount) =>
 const buildDatedOperation = (kind, dayCount) =>
   buildOperation({ kind, performedAt: getDaysAgo(dayCount, 10) });
 
+test('the rules run once for the same history object and day', () => {
+  const history = buildHistory();
+  const getOperations = jest.fn(() => []);
+  Object.defineProperty(history, 'operations', { get: getOperations });
+  deriveSuggestions([history], TODAY);
+  getOperations.mockClear();
+
+  deriveSuggestions([history], TODAY);
+
+  expect(getOperations).not.toHaveBeenCalled();
+});
+
 describe('Take SG reading', () => {
   test.each([
     [2, 0, false],

@@ -19,13 +19,19 @@ import { createSuggestionKey, SUGGESTION_KINDS, type SuggestionKind } from './su
 type Findings = Partial<Record<SuggestionKind, Finding | null>>;
 
 /**
+ * The Cellar and To Do pass the same history objects, and a refetch keeps the identity of each
+ * unchanged one, so a batch is evaluated once for each change and each day.
+ */
+const findingsCache = new WeakMap<BatchHistory, { today: string; findings: Findings }>();
+
+/**
  * Returns every suggestion whose rule holds on `today`, most urgent first. The caller removes those
  * that were dismissed or added.
  */
 export function deriveSuggestions(histories: BatchHistory[], today: string): Suggestion[] {
   const results = histories
     .filter(({ batch, lotCount }) => batch.status === 'active' && lotCount === 0)
-    .map(history => ({ batch: history.batch, findings: evaluateRules(history, today) }));
+    .map(history => ({ batch: history.batch, findings: getFindings(history, today) }));
 
   return SUGGESTION_KINDS.flatMap(kind =>
     results
@@ -37,6 +43,14 @@ export function deriveSuggestions(histories: BatchHistory[], today: string): Sug
       })
       .sort((first, second) => (second.dayCount ?? 0) - (first.dayCount ?? 0)),
   );
+}
+
+function getFindings(history: BatchHistory, today: string): Findings {
+  const cachedEntry = findingsCache.get(history);
+  if (cachedEntry?.today === today) return cachedEntry.findings;
+  const findings = evaluateRules(history, today);
+  findingsCache.set(history, { today, findings });
+  return findings;
 }
 
 function evaluateRules(history: BatchHistory, today: string): Findings {
