@@ -1,11 +1,13 @@
 import { and, desc, eq, getTableColumns, gt, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Task } from '../domain/records/task';
-import type { ListedTask, TaskList } from '../domain/tasks/taskList';
+import type { ListedTask, TaskList, TaskScope } from '../domain/tasks/taskList';
 import type { Database } from './client';
 import { batches, tasks } from './schema';
 
 /** The shared `insertionOrder` is ambiguous in a join. */
 const taskInsertionOrder = sql`${tasks}.rowid`;
+/** SQLite reads a negative LIMIT as none. */
+const NO_LIMIT = -1;
 const isOpen = eq(tasks.done, false);
 
 function selectListedTasks(database: Database, condition: SQL | undefined) {
@@ -16,10 +18,9 @@ function selectListedTasks(database: Database, condition: SQL | undefined) {
     .where(condition);
 }
 
-/** Omit `batchId` to list the tasks of every batch and those without one. */
 export async function loadTaskList(
   database: Database,
-  { batchId, doneLimit }: { batchId?: string; doneLimit: number },
+  { batchId, doneLimit = NO_LIMIT }: TaskScope,
 ): Promise<TaskList> {
   const isInScope = batchId === undefined ? undefined : eq(tasks.batchId, batchId);
   const isDone = and(isInScope, eq(tasks.done, true));

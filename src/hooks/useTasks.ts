@@ -5,7 +5,7 @@ import { useShowToast, type ToastOptions } from '../context/ToastContext';
 import { findEarliestOpenTask, findTask, loadTaskList } from '../database/taskRepository';
 import type { Task } from '../domain/records/task';
 import type { CompletionRecords } from '../domain/tasks/completion';
-import type { ListedTask, TaskList } from '../domain/tasks/taskList';
+import type { ListedTask, TaskList, TaskScope } from '../domain/tasks/taskList';
 import type { ReminderOutcome } from '../services/reminders';
 import { completeTask, removeTask, reopenTask, restoreTask } from '../services/tasks';
 import { createOverviewKey } from './journalCache';
@@ -15,11 +15,11 @@ import { useReportFailure } from './useReportFailure';
 
 // Task queries all have overview keys, because an edit can move a task between batches.
 
-export function useTaskList(doneLimit: number, batchId?: string): UseQueryResult<TaskList> {
+export function useTaskList(scope: TaskScope): UseQueryResult<TaskList> {
   const { database } = useServices();
   return useQuery({
-    queryKey: createOverviewKey('tasks', batchId, doneLimit),
-    queryFn: () => loadTaskList(database, { batchId, doneLimit }),
+    queryKey: createOverviewKey('tasks', scope),
+    queryFn: () => loadTaskList(database, scope),
     placeholderData: keepPreviousData,
   });
 }

@@ -1,4 +1,5 @@
-import { act, cleanupAsync, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { openBackupScreen, pickBackup } from '../backup/screenSupport';
 import { buildBatch, buildTask, getDaysAgo } from '../factories';
 import { createTestServices } from '../fakeDevice';
 import {
@@ -103,7 +104,7 @@ test('deleting a batch removes its name from the reminder of a detached task', a
 });
 
 test.each([
-  ['launch', services => cleanupAsync().then(() => launchApp(services))],
+  ['launch', launchApp],
   ['foreground', returnToForeground],
 ])('a dropped reminder is scheduled again at the next %s', async (_name, resumeApp) => {
   const services = await renderApp(OPTIONS);
@@ -112,6 +113,18 @@ test.each([
   await resumeApp(services);
 
   expect(listPendingReminders(services)).toMatchObject([{ taskId: TASK.id }]);
+});
+
+test('a restore schedules the reminders of the restored tasks', async () => {
+  const oldPhone = await openBackupScreen(await createTestServices(OPTIONS));
+  await pressButton('Save backup');
+  await screen.findByText('Backup saved');
+  const newPhone = await openBackupScreen(await createTestServices());
+
+  await pickBackup(newPhone, oldPhone.documents.exportedDocuments[0].content);
+  await pressButton('Add missing records');
+
+  await waitFor(() => expect(listPendingReminders(newPhone)).toMatchObject([{ taskId: TASK.id }]));
 });
 
 test('a reminder that cannot be scheduled again shows the badge', async () => {

@@ -27,7 +27,7 @@ test("shows the batch's suggestions", async () => {
 
 test('Show more reveals the remaining tasks', async () => {
   await openTasksTab({ tasks: Array.from({ length: 11 }, () => buildTask({ done: true })) });
-  await pressButton('Show 3 more');
+  await pressButton('Show more tasks');
   expect(screen.getAllByRole('checkbox')).toHaveLength(11);
 });
 

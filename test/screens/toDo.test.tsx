@@ -1,4 +1,4 @@
-import { cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { FlashList } from '@shopify/flash-list';
 import { tasks } from '../../src/database/schema';
 import { buildBatch, buildOperation, buildReadings, buildTask, getDaysAgo } from '../factories';
@@ -201,7 +201,6 @@ describe('suggestions', () => {
     const services = await openToDo({ readings: DRY_READINGS });
     await pressButton(/^Dismiss: Rack/);
 
-    await cleanupAsync();
     await launchApp(services);
     await pressTab('To Do');
 

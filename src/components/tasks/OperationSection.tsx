@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
@@ -12,10 +12,10 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { EntryRow } from '../common/EntryRow';
 import { IconTile } from '../common/IconTile';
+import { PagedItems } from '../common/PagedItems';
 import { SectionHeader } from '../common/SectionHeader';
-import { PAGE_SIZE, ShowMoreButton } from './ShowMoreButton';
 
-const INITIAL_OPERATION_LIMIT = 8;
+const PAGE_SIZE = 10;
 
 const OPERATION_ICONS: Record<OperationKind, IconName> = {
   pressing: 'funnel-outline',
@@ -30,7 +30,6 @@ export function OperationSection({ history }: { history: BatchHistory }): ReactE
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatVolume } = useFormatter();
-  const [limit, setLimit] = useState(INITIAL_OPERATION_LIMIT);
   const { operations } = history;
   const batchId = history.batch.id;
 
@@ -62,11 +61,13 @@ export function OperationSection({ history }: { history: BatchHistory }): ReactE
           style={styles.button}
         />
       </View>
-      <View>
-        {operations
-          .slice(-limit)
-          .reverse()
-          .map(({ id, kind, performedAt, volumeAfterL, note }) => (
+      <PagedItems
+        items={[...operations].reverse()}
+        pageSize={PAGE_SIZE}
+        showMoreLabel={t('tasks.operations.showMore')}
+      >
+        {visibleOperations =>
+          visibleOperations.map(({ id, kind, performedAt, volumeAfterL, note }) => (
             <EntryRow
               key={id}
               leading={<IconTile name={OPERATION_ICONS[kind]} />}
@@ -76,12 +77,9 @@ export function OperationSection({ history }: { history: BatchHistory }): ReactE
               figureCaption={t('tasks.operations.volumeCaption')}
               onPress={() => navigation.navigate('OperationForm', { batchId, operationId: id })}
             />
-          ))}
-      </View>
-      <ShowMoreButton
-        hiddenCount={operations.length - limit}
-        onPress={() => setLimit(limit + PAGE_SIZE)}
-      />
+          ))
+        }
+      </PagedItems>
     </>
   );
 }

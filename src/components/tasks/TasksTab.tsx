@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
@@ -10,17 +10,16 @@ import { useTaskList } from '../../hooks/useTasks';
 import { RowGroup } from '../common/Card';
 import { ErrorState } from '../common/ErrorState';
 import { ListRow } from '../common/ListRow';
+import { PagedItems } from '../common/PagedItems';
 import { SkeletonList } from '../common/SkeletonList';
 import { OperationSection } from './OperationSection';
-import { PAGE_SIZE, ShowMoreButton } from './ShowMoreButton';
 import { SuggestionCard } from './SuggestionCard';
 import { TaskRow } from './TaskRow';
 
-const INITIAL_TASK_LIMIT = 8;
+const PAGE_SIZE = 10;
 
 export function TasksTab({ history }: { history: BatchHistory }): ReactElement {
-  const [taskLimit, setTaskLimit] = useState(INITIAL_TASK_LIMIT);
-  const tasksQuery = useTaskList(taskLimit, history.batch.id);
+  const tasksQuery = useTaskList({ batchId: history.batch.id });
   const suggestionsQuery = useSuggestions(useMemo(() => [history], [history]));
   const { hasFailed, retry } = summarizeFailures(tasksQuery, suggestionsQuery);
 
@@ -31,46 +30,35 @@ export function TasksTab({ history }: { history: BatchHistory }): ReactElement {
       {suggestionsQuery.data.map(suggestion => (
         <SuggestionCard key={suggestion.key} suggestion={suggestion} />
       ))}
-      <BatchTasks
-        taskList={tasksQuery.data}
-        limit={taskLimit}
-        onShowMore={() => setTaskLimit(taskLimit + PAGE_SIZE)}
-      />
+      <BatchTasks {...tasksQuery.data} />
       <OperationSection history={history} />
     </View>
   );
 }
 
-interface BatchTasksProps {
-  taskList: TaskList;
-  limit: number;
-  onShowMore(): void;
-}
-
-/** Open tasks, then done ones, `limit` in total. */
-function BatchTasks({ taskList, limit, onShowMore }: BatchTasksProps): ReactElement {
+function BatchTasks({ openTasks, doneTasks }: TaskList): ReactElement {
   const { t } = useTranslation();
-  const { openTasks, doneTasks, doneCount } = taskList;
-  const visibleTasks = [...openTasks, ...doneTasks].slice(0, limit);
   return (
-    <>
-      <RowGroup>
-        {visibleTasks.map(task => (
-          <TaskRow key={task.id} task={task} showsBatchName={false} />
-        ))}
-        {visibleTasks.length === 0 && (
-          <ListRow
-            icon="checkmark-circle-outline"
-            title={t('tasks.empty.batchTitle')}
-            description={t('tasks.empty.batchMessage')}
-          />
-        )}
-      </RowGroup>
-      <ShowMoreButton
-        hiddenCount={openTasks.length + doneCount - visibleTasks.length}
-        onPress={onShowMore}
-      />
-    </>
+    <PagedItems
+      items={[...openTasks, ...doneTasks]}
+      pageSize={PAGE_SIZE}
+      showMoreLabel={t('tasks.showMore')}
+    >
+      {visibleTasks => (
+        <RowGroup>
+          {visibleTasks.map(task => (
+            <TaskRow key={task.id} task={task} showsBatchName={false} />
+          ))}
+          {visibleTasks.length === 0 && (
+            <ListRow
+              icon="checkmark-circle-outline"
+              title={t('tasks.empty.batchTitle')}
+              description={t('tasks.empty.batchMessage')}
+            />
+          )}
+        </RowGroup>
+      )}
+    </PagedItems>
   );
 }
 

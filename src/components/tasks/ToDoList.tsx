@@ -8,12 +8,12 @@ import { useToday } from '../../context/ClockContext';
 import type { Suggestion } from '../../domain/suggestions/suggestion';
 import type { TaskList } from '../../domain/tasks/taskList';
 import { useTabBarClearance } from '../../hooks/useBottomInsets';
+import { Button } from '../common/Button';
 import { Divider, RowGroup } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { PermissionNotice } from './PermissionNotice';
-import { PAGE_SIZE, ShowMoreButton } from './ShowMoreButton';
 import { SuggestionCard } from './SuggestionCard';
 import { TaskRow } from './TaskRow';
 import { createToDoItems, type ToDoItem } from './toDoItems';
@@ -48,9 +48,12 @@ export function ToDoList({ taskList, suggestions, onEndReached }: ToDoListProps)
         return <SuggestionCard suggestion={item.suggestion} />;
       case 'moreSuggestions':
         return (
-          <ShowMoreButton
-            hiddenCount={item.hiddenCount}
-            onPress={() => setSuggestionLimit(limit => limit + PAGE_SIZE)}
+          <Button
+            variant="link"
+            isCompact
+            icon="chevron-down"
+            label={t('tasks.suggestions.showMore', { count: item.hiddenCount })}
+            onPress={() => setSuggestionLimit(Infinity)}
           />
         );
       case 'nothingToday':

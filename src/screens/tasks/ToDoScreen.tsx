@@ -9,18 +9,19 @@ import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/ScreenHeader';
 import { SkeletonList } from '../../components/common/SkeletonList';
 import { ChecklistIllustration } from '../../components/tasks/ChecklistIllustration';
-import { PAGE_SIZE } from '../../components/tasks/ShowMoreButton';
 import { ToDoList } from '../../components/tasks/ToDoList';
 import { summarizeFailures } from '../../hooks/queryFailures';
 import { useActiveBatchHistories } from '../../hooks/useBatches';
 import { useSuggestions } from '../../hooks/useSuggestions';
 import { useTaskList } from '../../hooks/useTasks';
 
+const DONE_PAGE_SIZE = 30;
+
 export function ToDoScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [doneLimit, setDoneLimit] = useState(PAGE_SIZE);
-  const tasksQuery = useTaskList(doneLimit);
+  const [doneLimit, setDoneLimit] = useState(DONE_PAGE_SIZE);
+  const tasksQuery = useTaskList({ doneLimit });
   const historiesQuery = useActiveBatchHistories();
   const suggestionsQuery = useSuggestions(historiesQuery.data);
   const { hasFailed, retry } = summarizeFailures(tasksQuery, historiesQuery, suggestionsQuery);
@@ -63,7 +64,7 @@ export function ToDoScreen(): ReactElement {
         taskList={taskList}
         suggestions={suggestions}
         onEndReached={() => {
-          if (loadedCount < taskList.doneCount) setDoneLimit(loadedCount + PAGE_SIZE);
+          if (loadedCount < taskList.doneCount) setDoneLimit(loadedCount + DONE_PAGE_SIZE);
         }}
       />
     </Screen>
