@@ -125,7 +125,17 @@ describe('on iOS', () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action });
 
     expect(await documents[method](DOCUMENT)).toBe(outcome);
-    expect(share).toHaveBeenLastCalledWith({ url: DOCUMENT_URI });
+    expect(share).toHaveBeenLastCalledWith({ url: DOCUMENT_URI }, expect.anything());
+  });
+
+  test('saveDocument does not offer Copy', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+    await documents.saveDocument(DOCUMENT);
+
+    expect(share).toHaveBeenLastCalledWith(expect.anything(), {
+      excludedActivityTypes: ['com.apple.UIKit.activity.CopyToPasteboard'],
+    });
   });
 });
 

@@ -6,7 +6,7 @@ import {
   saveDocuments,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import { Platform, Share } from 'react-native';
+import { Platform, Share, type ShareOptions } from 'react-native';
 import AndroidShare from 'react-native-share';
 import { v4 as createUuid, validate as isUuid } from 'uuid';
 import type {
@@ -20,11 +20,16 @@ import { convertUriToPath, nativeFileSystem as fileSystem } from './fileSystem';
 /** The picked file's own name is not used in a path, because it can contain any character. */
 const COPY_FILE_NAME = 'document';
 
+/** The sheet reports "Copy" as completed, although it stores the file nowhere. */
+const IOS_SAVE_OPTIONS: ShareOptions = {
+  excludedActivityTypes: ['com.apple.UIKit.activity.CopyToPasteboard'],
+};
+
 export const nativeDocumentExchange: DocumentExchange = {
   pickDocument,
   removePickedCopies,
   saveDocument: document =>
-    Platform.OS === 'ios' ? shareOnIos(document) : saveOnAndroid(document),
+    Platform.OS === 'ios' ? shareOnIos(document, IOS_SAVE_OPTIONS) : saveOnAndroid(document),
   shareDocument: document =>
     Platform.OS === 'ios' ? shareOnIos(document) : shareOnAndroid(document),
 };
@@ -75,8 +80,11 @@ async function removePickedCopies(): Promise<void> {
   }
 }
 
-async function shareOnIos({ path }: OutgoingDocument): Promise<ExportOutcome> {
-  const { action } = await Share.share({ url: fileSystem.getUri(path) });
+async function shareOnIos(
+  { path }: OutgoingDocument,
+  options: ShareOptions = {},
+): Promise<ExportOutcome> {
+  const { action } = await Share.share({ url: fileSystem.getUri(path) }, options);
   return action === Share.sharedAction ? 'completed' : 'cancelled';
 }
 

@@ -84,6 +84,16 @@ describe.each(['ios', 'android'])('on %s', platform => {
     expect(loadValidator('validateTrigger')(trigger).timestamp).toBe(Date.parse(REMINDER.dueAt));
   });
 
+  test("the user's text is displayed literally", async () => {
+    const text = 'Rack <B> & top up';
+    const expected = platform === 'android' ? 'Rack &lt;B> &amp; top up' : text;
+
+    await scheduler.scheduleReminder({ ...REMINDER, title: text, body: text });
+
+    const [notification] = notifee.createTriggerNotification.mock.calls[0];
+    expect(notification).toMatchObject({ title: expected, body: expected });
+  });
+
   test('creates an audible channel', async () => {
     await scheduler.scheduleReminder(REMINDER);
     expect(notifee.createChannel).toHaveBeenCalledWith(

@@ -7,6 +7,7 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import { i18n } from '../../i18n';
 import type { ReminderScheduler } from '../reminderScheduler';
 
@@ -31,8 +32,8 @@ export const nativeReminderScheduler: ReminderScheduler = {
     await notifee.createTriggerNotification(
       {
         id: notificationId,
-        title,
-        body,
+        title: escapeText(title),
+        body: escapeText(body),
         data: { taskId },
         android: {
           channelId: CHANNEL_ID,
@@ -68,6 +69,11 @@ export const nativeReminderScheduler: ReminderScheduler = {
 /** Call it from the entry point: notifee can deliver a background event before React mounts. */
 export function registerBackgroundReminderHandler(): void {
   notifee.onBackgroundEvent(async event => handleEvent(event));
+}
+
+/** On Android, notifee parses a notification's title and body as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 
 async function canShowNotifications(settings: NotificationSettings): Promise<boolean> {
