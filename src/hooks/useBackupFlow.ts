@@ -9,6 +9,7 @@ import {
   prepareRestore,
   type PreparedRestore,
 } from '../services/backup/prepareRestore';
+import { requestReminderPermission } from '../services/backup/requestReminderPermission';
 import { saveBackup } from '../services/backup/saveBackup';
 import { useJournalMutation } from './useJournalMutation';
 
@@ -40,8 +41,11 @@ export function useBackupFlow(): BackupFlow {
   const [state, setState] = useState<BackupState>(OVERVIEW);
   const runningOperation = useRef<AbortController | null>(null);
   const applyMutation = useJournalMutation(
-    (appServices, input: { restore: PreparedRestore; options: OperationOptions }) =>
-      applyRestore(appServices, input.restore, input.options),
+    async (appServices, input: { restore: PreparedRestore; options: OperationOptions }) => {
+      const summary = await applyRestore(appServices, input.restore, input.options);
+      if (summary.counts.tasks.toAdd > 0) await requestReminderPermission(appServices);
+      return summary;
+    },
     () => null,
   );
 

@@ -9,6 +9,7 @@ import {
 } from './support';
 
 const VERSION_1 = JSON.parse(VERSION_1_TEXT);
+const LOCAL_NOON = new Date(2026, 8, 21, 12).toISOString();
 
 function reverseKeys(_key, value) {
   const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -36,6 +37,38 @@ describe('a version 1 backup', () => {
     const { records } = await restoreIntoEmptyJournal(VERSION_1_TEXT);
 
     expect(records.tasks[0].suggestionKey).toBe(`rack:${VERSION_1.records.batches[0].id}`);
+  });
+
+  test("gets each addition's category from its ingredient", async () => {
+    const { records } = await restoreIntoEmptyJournal(VERSION_1_TEXT);
+
+    expect(records.additions).toMatchObject([{ category: 'nutrient' }]);
+  });
+
+  test.each([
+    ['additions', 'addedAt', '2026-09-21', LOCAL_NOON],
+    ['tastingNotes', 'tastedAt', '2026-09-21', LOCAL_NOON],
+    ['photos', 'takenAt', '2026-09-21', LOCAL_NOON],
+    ['tasks', 'doneAt', '2026-09-21', LOCAL_NOON],
+    ['bottleLots', 'bottledAt', '2026-09-21', LOCAL_NOON],
+    ['readings', 'takenAt', '2026-09-21T12:00:00', LOCAL_NOON],
+    ['readings', 'takenAt', '2026-09-21T12:00', LOCAL_NOON],
+    ['batches', 'finishedAt', LOCAL_NOON, '2026-09-21'],
+  ])('accepts %s.%s written as %s', async (recordType, field, value, expected) => {
+    const backup = JSON.parse(VERSION_1_TEXT);
+    backup.records[recordType][0][field] = value;
+
+    const { records } = await restoreIntoEmptyJournal(JSON.stringify(backup));
+
+    expect(records[recordType][0][field]).toBe(expected);
+  });
+
+  test('counts a record with an impossible date as invalid', async () => {
+    const text = VERSION_1_TEXT.replace('2026-09-21T08:00:00.000Z', '2026-02-30');
+
+    const { summary } = await restoreIntoEmptyJournal(text);
+
+    expect(summary.counts.additions).toEqual({ toAdd: 0, existing: 0, invalid: 1 });
   });
 });
 

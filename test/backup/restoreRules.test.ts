@@ -1,8 +1,10 @@
 import { insertJournalRecords } from '../../src/database/journalRepository';
+import { convertBrixToSg } from '../../src/domain/gravity';
 import { applyRestore } from '../../src/services/backup/applyRestore';
 import { discardRestore } from '../../src/services/backup/prepareRestore';
 import { editBatch, removeBatch } from '../../src/services/batches';
-import { BATCH_ID, buildBatch, buildLabelSettings, buildPhoto } from '../factories';
+import { removeReading } from '../../src/services/readings';
+import { BATCH_ID, buildBatch, buildLabelSettings, buildPhoto, buildReadings } from '../factories';
 import { createTestServices } from '../fakeDevice';
 import {
   buildJournal,
@@ -85,6 +87,22 @@ describe('merging', () => {
     expect(counts.labelSettings).toEqual({ toAdd: 0, existing: 1, invalid: 0 });
     expect((await readDeviceState(services)).records.labelSettings).toEqual(labelSettings);
     expect(readImage(services, 'label.jpg')).toBeUndefined();
+  });
+
+  test('a restored original reading corrects the refractometer reading that depends on it', async () => {
+    const [original, latest] = buildReadings([10, convertBrixToSg(24)], [0, 0.991]);
+    const readings = [original, { ...latest, instrument: 'refractometer', measuredBrix: 8 }];
+    const services = await createJournalServices({ batches: [buildBatch()], readings });
+    const text = await exportBackup(services);
+    await removeReading(services.database, original);
+
+    await restoreBackup(services, text);
+
+    const { records } = await readDeviceState(services);
+    expect(records.readings.find(({ id }) => id === latest.id)).toMatchObject({
+      measuredBrix: 8,
+      sg: expect.closeTo(0.991, 3),
+    });
   });
 
   test('several active batches are restored on the free tier', async () => {

@@ -130,4 +130,18 @@ describe('Restore', () => {
       expect(scheduleReminder).toHaveBeenCalledWith(expect.objectContaining({ taskId: 'task' })),
     );
   });
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])('a task with remind=%s causes %i permission prompts', async (remind, promptCount) => {
+    const text = await createEditedBackup(({ records }) => (records.tasks[0].remind = remind));
+    const services = await openEmptyJournal();
+    await pickBackup(services, text);
+
+    await pressButton('Add missing records');
+
+    await screen.findByText('Backup restored');
+    expect(services.reminders.permissionRequestCount).toBe(promptCount);
+  });
 });

@@ -13,7 +13,7 @@ import { taskSchema } from '../records/task';
 import { tastingNoteSchema } from '../records/tastingNote';
 import { parseJsonBytes } from './encoding';
 import { BACKUP_FORMAT, mapRecordTypes, SCHEMA_VERSION } from './format';
-import { migrateVersion1 } from './migrateVersion1';
+import { migrateVersion1, normalizeVersion1Times } from './migrateVersion1';
 
 const listSchema = z
   .array(z.unknown())
@@ -63,7 +63,6 @@ export function parseManifest(byteString: string, validTokens: Set<string>): Par
   const body = bodySchema.safeParse(json).data;
   if (!body) return { status: 'invalid' };
 
-  const records = parseRecords(body.records);
   const images = parseElements(imageSchema, body.photos).filter(({ base64 }) =>
     validTokens.has(base64),
   );
@@ -71,7 +70,10 @@ export function parseManifest(byteString: string, validTokens: Set<string>): Par
     status: 'parsed',
     manifest: {
       exportedAt: body.exportedAt,
-      records: header.schemaVersion === 1 ? migrateVersion1(records) : records,
+      records:
+        header.schemaVersion === 1
+          ? parseVersion1Records(body.records)
+          : parseRecords(body.records),
       elementCounts: {
         ...mapRecordTypes(recordType => body.records[recordType].length),
         images: body.photos.length,
@@ -80,6 +82,12 @@ export function parseManifest(byteString: string, validTokens: Set<string>): Par
       dismissedSuggestions: parseElements(z.string(), body.dismissedSuggestions),
     },
   };
+}
+
+function parseVersion1Records(elements: Record<RecordType, unknown[]>): JournalRecords {
+  return migrateVersion1(
+    parseRecords(mapRecordTypes(recordType => elements[recordType].map(normalizeVersion1Times))),
+  );
 }
 
 function parseRecords(elements: Record<RecordType, unknown[]>): JournalRecords {

@@ -1,8 +1,9 @@
 import { insertJournalRecords } from '../../database/journalRepository';
 import { planRestore, type RestoreSummary } from '../../domain/backup/restorePlan';
 import type { AppServices } from '../appServices';
-import { getImagePath } from '../imageFiles';
-import { removeTemporaryPaths, reportProgress, type OperationOptions } from './operation';
+import { getImagePath, removeTemporaryFiles } from '../imageFiles';
+import { updateRefractometerReadings } from '../readings';
+import { reportProgress, type OperationOptions } from './operation';
 import { discardRestore, readStoredKeys, type PreparedRestore } from './prepareRestore';
 import { getStagedImagePath } from './stageBackup';
 
@@ -23,7 +24,8 @@ export async function applyRestore(
   try {
     return await database.transaction(async transaction => {
       // The journal can have changed since the summary was shown.
-      const plan = planRestore(restore.manifest, await readStoredKeys(services, transaction));
+      const stored = await readStoredKeys(services, transaction);
+      const plan = planRestore(restore.manifest, stored);
       const { summary, images } = plan;
       const stepCount = Math.max(1, images.length + summary.recordTotals.toAdd);
 
@@ -36,6 +38,12 @@ export async function applyRestore(
       await insertJournalRecords(transaction, plan.records, insertedRecordCount =>
         reportProgress(options, (images.length + insertedRecordCount) / stepCount),
       );
+      // A reading added to a stored batch can become the original of its refractometer readings.
+      for (const batchId of new Set(plan.records.readings.map(reading => reading.batchId))) {
+        if (stored.recordIds.batches.has(batchId)) {
+          await updateRefractometerReadings(transaction, batchId);
+        }
+      }
       if (plan.dismissedSuggestions.length > 0) {
         await settings.updateSettings(({ dismissedSuggestions }) => ({
           dismissedSuggestions: [...dismissedSuggestions, ...plan.dismissedSuggestions],
@@ -45,7 +53,7 @@ export async function applyRestore(
       return summary;
     });
   } catch (error) {
-    await removeTemporaryPaths(fileSystem, addedPaths);
+    await removeTemporaryFiles(fileSystem, addedPaths);
     await removeSuggestionKeys(services, new Set(addedSuggestionKeys));
     throw error;
   } finally {

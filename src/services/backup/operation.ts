@@ -30,8 +30,3 @@ export async function createWorkDirectory(fileSystem: FileSystem): Promise<strin
   await fileSystem.createDirectory(directory);
   return directory;
 }
-
-/** A failed removal does not change the operation's result. The launch cleanup repeats it. */
-export async function removeTemporaryPaths(fileSystem: FileSystem, paths: string[]): Promise<void> {
-  await Promise.allSettled(paths.map(path => fileSystem.removePath(path)));
-}

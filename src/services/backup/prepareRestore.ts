@@ -12,13 +12,8 @@ import {
   type StoredKeys,
 } from '../../domain/backup/restorePlan';
 import type { AppServices } from '../appServices';
-import { getImageDirectory, getImagePath } from '../imageFiles';
-import {
-  reportProgress,
-  createWorkDirectory,
-  removeTemporaryPaths,
-  type OperationOptions,
-} from './operation';
+import { getImageDirectory, getImagePath, removeTemporaryFiles } from '../imageFiles';
+import { reportProgress, createWorkDirectory, type OperationOptions } from './operation';
 import { getStagedImagePath, stageBackup } from './stageBackup';
 
 /** Android parses a path as a URI, and iOS can list an accented name in another normal form. */
@@ -62,7 +57,7 @@ export async function prepareRestore(
   } finally {
     await Promise.allSettled([
       file.release(),
-      removeTemporaryPaths(fileSystem, abandonedDirectories),
+      removeTemporaryFiles(fileSystem, abandonedDirectories),
     ]);
   }
 }
@@ -71,7 +66,7 @@ export function discardRestore(
   { fileSystem }: AppServices,
   { directory }: PreparedRestore,
 ): Promise<void> {
-  return removeTemporaryPaths(fileSystem, [directory]);
+  return removeTemporaryFiles(fileSystem, [directory]);
 }
 
 export async function readStoredKeys(

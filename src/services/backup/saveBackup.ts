@@ -10,14 +10,9 @@ import { listImageNames } from '../../domain/backup/restorePlan';
 import { BACKUP_SUFFIX, serializeImage, serializeRecords } from '../../domain/backup/serialize';
 import { convertToLocalDate } from '../../domain/dates';
 import type { AppServices } from '../appServices';
-import { getImagePath } from '../imageFiles';
+import { getImagePath, removeTemporaryFiles } from '../imageFiles';
 import { appendBytes } from './byteStreams';
-import {
-  createWorkDirectory,
-  removeTemporaryPaths,
-  reportProgress,
-  type OperationOptions,
-} from './operation';
+import { createWorkDirectory, reportProgress, type OperationOptions } from './operation';
 
 /** The manifest length that the reader adds for each image, rounded up. */
 const IMAGE_TOKEN_LENGTH = 16;
@@ -58,7 +53,7 @@ export async function saveBackup(
     const outcome = await documents.saveDocument({ path, mimeType: 'application/json' });
     if (outcome === 'cancelled') return { status: 'cancelled' };
   } finally {
-    await removeTemporaryPaths(fileSystem, [directory]);
+    await removeTemporaryFiles(fileSystem, [directory]);
   }
 
   await settings.updateSettings({ lastBackupAt: exportedAt, unsavedChangesSince: null });
