@@ -1,4 +1,4 @@
-import { Dimensions, type TextProps } from 'react-native';
+import { Dimensions, type ScaledSize, type TextProps } from 'react-native';
 import { readControl } from '../controls';
 
 interface Fiber {
@@ -37,18 +37,48 @@ function scaleElement(element: HTMLElement, scale: number): void {
   if (!Number.isNaN(lineHeight)) style.lineHeight = `${lineHeight * factor}px`;
 }
 
+function readScale(): number {
+  return Number(readControl('textScale'));
+}
+
+function subscribeToScale(listener: () => void): () => void {
+  const handleStorage = ({ key }: StorageEvent): void => {
+    if (key === 'control.textScale') listener();
+  };
+  addEventListener('storage', handleStorage);
+  return () => removeEventListener('storage', handleStorage);
+}
+
+/** Makes `Dimensions` report the scale as `fontScale`, which is always 1 in a browser. */
+function reportFontScale(): void {
+  const getBrowserSize = Dimensions.get;
+  const addBrowserListener = Dimensions.addEventListener;
+  // useWindowDimensions needs the same object until a value changes.
+  const sizes = new Map<string, ScaledSize>();
+
+  Dimensions.get = name => {
+    const size = { ...getBrowserSize(name), fontScale: readScale() };
+    const key = JSON.stringify(size);
+    sizes.set(key, sizes.get(key) ?? size);
+    return sizes.get(key) ?? size;
+  };
+  Dimensions.addEventListener = (type, listener) => {
+    const notify = (): void =>
+      listener({ window: Dimensions.get('window'), screen: Dimensions.get('screen') });
+    const subscription = addBrowserListener(type, notify);
+    const removeBrowserListener = subscription.remove;
+    const unsubscribe = subscribeToScale(notify);
+    subscription.remove = () => {
+      removeBrowserListener();
+      unsubscribe();
+    };
+    return subscription;
+  };
+}
+
 /** Imitates the phone's text size setting, following the `textScale` control. */
 export function followTextScale(): void {
-  const readScale = (): number => Number(readControl('textScale'));
-  const getDimensions = Dimensions.get;
-  const addListener = Dimensions.addEventListener;
-  // useWindowDimensions needs the same object from each call.
-  Dimensions.get = name => Object.assign(getDimensions(name), { fontScale: readScale() });
-  Dimensions.addEventListener = (type, listener) =>
-    addListener(type, () =>
-      listener({ window: Dimensions.get('window'), screen: Dimensions.get('screen') }),
-    );
-
+  reportFontScale();
   const scaleText = (): void =>
     document
       .querySelectorAll<HTMLElement>(TEXT_SELECTOR)
@@ -60,10 +90,8 @@ export function followTextScale(): void {
   };
 
   observeText();
-  addEventListener('storage', ({ key }) => {
-    if (key !== 'control.textScale') return;
+  subscribeToScale(() => {
     scaleText();
     observeText();
-    visualViewport?.dispatchEvent(new Event('resize'));
   });
 }
