@@ -1,8 +1,10 @@
+import type { Route } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { openBackupScreen, pickBackupFile } from '../backupScreen';
 import { expect, openApp, pressButton, pressTab, setControl, test } from '../preview';
 import { captureMainScreen, captureScreen, scrollScreen } from './capture';
 
+const LICENSE_MODULE_PATTERN = '**/data/licenseNotices.json*';
 const BACKUP_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8');
 
 test('More and About', async ({ page }) => {
@@ -13,9 +15,22 @@ test('More and About', async ({ page }) => {
   await captureMainScreen(page, 'about');
   await pressButton(page, /^Licences/);
   await expect(page.getByRole('heading', { name: 'Fonts' })).toBeVisible();
-  await captureScreen(page, 'licenses');
+  await captureMainScreen(page, 'licenses');
   await pressButton(page, /^Inter/);
   await captureScreen(page, 'license-text');
+});
+
+test('Licences while they load and after a failure', async ({ page }) => {
+  await openApp(page, 'empty');
+  const routePromise = new Promise<Route>(resolve => page.route(LICENSE_MODULE_PATTERN, resolve));
+  await pressTab(page, 'More');
+  await pressButton(page, /^About/);
+  await pressButton(page, /^Licences/);
+  await captureScreen(page, 'licenses-loading');
+  const route = await routePromise;
+  await route.fulfill({ contentType: 'text/javascript', body: 'throw new Error("Load failed")' });
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'licenses-error');
 });
 
 test('Save backup', async ({ page }) => {
@@ -61,6 +76,10 @@ test('Restore', async ({ page }) => {
   await setControl(page, 'storage', 'working');
   await pickBackupFile(page, BACKUP_TEXT);
   await captureMainScreen(page, 'restore-review');
+  await setControl(page, 'textScale', '2');
+  await scrollScreen(page, 600);
+  await captureScreen(page, 'restore-review-counts.large-text');
+  await setControl(page, 'textScale', '1');
   await pressButton(page, 'Add missing records');
   await captureScreen(page, 'restore-done');
   await pickBackupFile(page, BACKUP_TEXT);

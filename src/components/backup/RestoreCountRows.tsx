@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { RestoreSummary } from '../../domain/backup/restorePlan';
 import { RECORD_TYPES } from '../../domain/records/journalRecords';
@@ -8,6 +8,9 @@ import { joinCaption } from '../../i18n/formatter';
 import { Badge } from '../common/Badge';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+
+/** Under this width, in points at the default text size, the badge's count joins the caption. */
+const MIN_WIDTH_FOR_BADGE = 360;
 
 const ROW_TYPES = [...RECORD_TYPES, 'images'] as const;
 
@@ -28,6 +31,8 @@ const ICONS: Record<(typeof ROW_TYPES)[number], IconName> = {
 /** One row for each type that the backup contains. */
 export function RestoreCountRows({ counts }: Pick<RestoreSummary, 'counts'>): ReactElement | null {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasBadge = width / fontScale >= MIN_WIDTH_FOR_BADGE;
   const rows = ROW_TYPES.map(type => ({ type, ...counts[type] })).filter(
     ({ toAdd, existing, invalid }) => toAdd + existing + invalid > 0,
   );
@@ -52,8 +57,10 @@ export function RestoreCountRows({ counts }: Pick<RestoreSummary, 'counts'>): Re
             <ListRow
               icon={ICONS[type]}
               title={title}
-              description={description}
-              trailing={<Badge label={toAddText} tone={toAdd > 0 ? 'success' : 'neutral'} />}
+              description={hasBadge ? description : joinCaption(toAddText, description)}
+              trailing={
+                hasBadge && <Badge label={toAddText} tone={toAdd > 0 ? 'success' : 'neutral'} />
+              }
             />
           </View>
         );

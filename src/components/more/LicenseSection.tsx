@@ -19,7 +19,7 @@ export function LicenseSection({ title, notices, onSelect }: LicenseSectionProps
           <ListRow
             key={notice.name}
             title={notice.name}
-            value={notice.license}
+            description={notice.license}
             onPress={() => onSelect(notice)}
           />
         ))}
