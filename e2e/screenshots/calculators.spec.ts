@@ -140,3 +140,46 @@ test('Calculator opened on a small phone', async ({ page }) => {
   await openCalculator(page, 'Sulfite dose');
   await captureScreen(page, 'calculator-small-phone');
 });
+
+test('Calculator methods', async ({ page }) => {
+  await openApp(page, 'empty');
+  await openCalculator(page, 'Sulfite dose', { Volume: '23' });
+  await pressRadio(page, 'At crush');
+  await captureScreen(page, 'calculator-crush');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Back-sweetening/);
+  await pressRadio(page, 'Taste trial');
+  await captureScreen(page, 'calculator-trial');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Blending and fortifying/);
+  await pressRadio(page, 'Blending two wines');
+  await captureScreen(page, 'calculator-blend');
+});
+
+test('Calculator inputs with large text', async ({ page }) => {
+  await openApp(page, 'empty');
+  await setControl(page, 'textScale', '2');
+  await openCalculator(page, 'Sulfite dose', { Volume: '23', pH: '3.4' });
+  await captureScreen(page, 'calculator-inputs.large-text');
+  await scrollScreen(page, 800);
+  await captureScreen(page, 'calculator-options.large-text');
+});
+
+for (const [locale, volume] of [
+  ['en-US', '5'],
+  ['de-DE', '22,5'],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test('Calculator units', async ({ page }) => {
+      await openApp(page, 'empty');
+      await openCalculator(page, 'Sugar or honey to add', {
+        'Gravity now': '1070',
+        'Target gravity': '1090',
+        Volume: volume,
+      });
+      await captureScreen(page, `calculator-${locale}`);
+    });
+  });
+}

@@ -47,6 +47,25 @@ test('To Do two months later', async ({ page }) => {
   await captureMainScreen(page, 'to-do-suggestions');
 });
 
+test('To Do in a large cellar', async ({ page }) => {
+  await openApp(page, 'large');
+  await pressTab(page, 'To Do');
+  await expect(page.getByRole('button', { name: /^Show \d+ more/ })).toBeVisible();
+  await captureScreen(page, 'to-do-large');
+});
+
+test('Tasks with large text', async ({ page }) => {
+  await openApp(page);
+  await relaunchWith(page, 'textScale', '2');
+  await captureScreen(page, 'next-up.large-text');
+  await pressTab(page, 'To Do');
+  await scrollScreen(page, 800);
+  await captureScreen(page, 'to-do-rows.large-text');
+  await pressButton(page, /^Punch down the cap/);
+  await scrollScreen(page, 2000);
+  await captureScreen(page, 'task-edit-end.large-text');
+});
+
 test('A stuck fermentation', async ({ page }) => {
   await openApp(page);
   await pressButton(page, 'Add reading');

@@ -144,6 +144,15 @@ test("a dose for another volume than the batch's asks for confirmation", async (
   ).toBeOnTheScreen();
 });
 
+test('"Use in batch" asks for confirmation while a warning applies', async () => {
+  await openBatchCalculator(/^Sorbate dose/);
+  await enterValues({ ABV: '12', pH: '3.3' });
+
+  await pressButton('Use in batch');
+
+  expect(screen.getByText('Use this in Backyard Merlot?')).toBeOnTheScreen();
+});
+
 test('a dose at the red protection level asks before it goes into a white wine', async () => {
   await openCalculator(/^Sulfite dose/, { records: { batches: [buildBatch({ style: 'white' })] } });
   await enterValues({ Volume: '23', pH: '3.4' });

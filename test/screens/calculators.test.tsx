@@ -8,6 +8,12 @@ const SULFITE_INPUTS = { Volume: '23', pH: '3.6', 'Free SO₂ now': '1' };
 
 const getUseInBatchButton = () => screen.getByRole('button', { name: 'Use in batch' });
 
+async function showKeyboard() {
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }),
+  );
+}
+
 test.each([
   ['Brix after adding sugar', { 'Must weight': '10', 'Brix now': '18', Sugar: '500' }, '21.9'],
   [
@@ -184,11 +190,18 @@ test('the result is repeated above an open keyboard', async () => {
   await openCalculator(/^Sulfite dose/);
   await enterValues(SULFITE_INPUTS);
 
-  await act(async () =>
-    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }),
-  );
+  await showKeyboard();
 
   expect(screen.getAllByText('1.21 g')).toHaveLength(2);
+});
+
+test('a warning follows the inputs while the keyboard is open', async () => {
+  await openCalculator(/^Sulfite dose/);
+  await showKeyboard();
+
+  await enterValues({ Volume: '23', pH: '3.9' });
+
+  expect(screen.getAllByText(/^Volume$|^The target is capped/).at(-1)).toHaveTextContent(/capped/);
 });
 
 test('the method sheet shows the formula', async () => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { sumDosesMgL } from '../../domain/calculators/earlierDoses';
-import type { Inputs } from '../../domain/calculators/inputs';
+import type { InputName, Inputs } from '../../domain/calculators/inputs';
 import { resolveMalolacticStatus } from '../../domain/calculators/malolactic';
 import { convertToMetricVolume, formatTabletCount } from '../../domain/calculators/quantities';
 import {
@@ -23,6 +23,13 @@ import {
 type CommonInputs = Inputs<'volumeL' | 'malolacticStatus' | 'salt' | 'tabletMassG'>;
 type WineInputs = CommonInputs & Inputs<'ph' | 'freeSo2MgL' | 'protectionLevel'>;
 
+const WINE_ROWS = [
+  ['volumeL', 'ph'],
+  ['freeSo2MgL', 'tabletMassG'],
+  ['protectionLevel'],
+] satisfies InputName[][];
+const OPTION_ROWS = [['sulfiteTiming'], ['malolacticStatus'], ['salt']] satisfies InputName[][];
+
 export function SulfiteCalculator(props: CalculatorProps): ReactElement {
   const { sulfiteTiming, protectionLevel } = props.form.texts;
 
@@ -30,7 +37,7 @@ export function SulfiteCalculator(props: CalculatorProps): ReactElement {
     return (
       <CalculatorLayout
         {...props}
-        rows={[['volumeL', 'tabletMassG'], ['sulfiteTiming'], ['malolacticStatus'], ['salt']]}
+        rows={[['volumeL', 'tabletMassG'], ...OPTION_ROWS]}
         describeOutcome={describeCrushDose}
       />
     );
@@ -39,15 +46,7 @@ export function SulfiteCalculator(props: CalculatorProps): ReactElement {
     return (
       <CalculatorLayout
         {...props}
-        rows={[
-          ['volumeL', 'ph'],
-          ['freeSo2MgL', 'tabletMassG'],
-          ['protectionLevel'],
-          ['molecularSo2MgL'],
-          ['sulfiteTiming'],
-          ['malolacticStatus'],
-          ['salt'],
-        ]}
+        rows={[...WINE_ROWS, ['molecularSo2MgL'], ...OPTION_ROWS]}
         describeOutcome={(inputs, context) =>
           describeWineDose(context, inputs, inputs.molecularSo2MgL)
         }
@@ -58,14 +57,7 @@ export function SulfiteCalculator(props: CalculatorProps): ReactElement {
   return (
     <CalculatorLayout
       {...props}
-      rows={[
-        ['volumeL', 'ph'],
-        ['freeSo2MgL', 'tabletMassG'],
-        ['protectionLevel'],
-        ['sulfiteTiming'],
-        ['malolacticStatus'],
-        ['salt'],
-      ]}
+      rows={[...WINE_ROWS, ...OPTION_ROWS]}
       describeOutcome={(inputs, context) => describeWineDose(context, inputs, molecularSo2MgL)}
     />
   );

@@ -100,7 +100,7 @@ export const TaskRow = memo(function TaskRow({
   );
 });
 
-/** `18:00`, `Overdue, 7:00` or `Tomorrow, 9:00`; for a done task, the day on which it was done. */
+/** `Today, 18:00` or `Overdue, 7:00`; for a done task, the day on which it was done. */
 export function useTaskTimeText(task: Task): string {
   const { t } = useTranslation();
   const { formatRelativeDate, formatDate, formatTime } = useFormatter();

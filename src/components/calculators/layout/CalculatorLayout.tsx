@@ -17,7 +17,7 @@ import { listPresentItems, type Outcome } from './outcome';
 import { ResultCard, ResultSummary } from './ResultCard';
 import { UseInBatchButton } from './UseInBatchButton';
 
-/** On a shorter screen the batch selector follows the inputs, so that the first ones are in view. */
+/** Under this height, in points at the default text size, the batch selector follows the inputs. */
 const MIN_TALL_SCREEN_HEIGHT = 640;
 
 export interface CalculatorProps {
@@ -47,7 +47,10 @@ export function CalculatorLayout<Name extends InputName>({
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
   // Read once: moving the selector after a resize would remount it and close its picker.
-  const [isTallScreen] = useState(() => Dimensions.get('window').height >= MIN_TALL_SCREEN_HEIGHT);
+  const [isTallScreen] = useState(() => {
+    const { height, fontScale } = Dimensions.get('window');
+    return height / fontScale >= MIN_TALL_SCREEN_HEIGHT;
+  });
   const names = rows.flat();
   const inputs = form.parseInputs(names);
   const outcome = inputs && describeOutcome(inputs, form.context);
@@ -55,6 +58,9 @@ export function CalculatorLayout<Name extends InputName>({
   const prompt = invalidName
     ? describeInvalidInput(form.context, invalidName)
     : t(`calculators.${calculatorId}.prompt`);
+  const warnings = listPresentItems(outcome?.warnings).map(message => (
+    <Notice key={message} message={message} />
+  ));
   const batchSelector = <BatchSelector form={form} names={names} onSelectBatch={onSelectBatch} />;
 
   return (
@@ -75,17 +81,17 @@ export function CalculatorLayout<Name extends InputName>({
       }
     >
       <ResultCard outcome={outcome} icon={CALCULATOR_DETAILS[calculatorId].icon} prompt={prompt} />
-      {listPresentItems(outcome?.warnings).map((message, index) => (
-        <Notice key={index} message={message} />
-      ))}
+      {!isKeyboardVisible && warnings}
       {isTallScreen && batchSelector}
       {rows.map(row => (
         <InputRow key={row.join()} form={form} names={row} />
       ))}
+      {/* Above the inputs, a new warning would push the focused field under the keyboard. */}
+      {isKeyboardVisible && warnings}
       {children}
       {!isTallScreen && batchSelector}
-      {listPresentItems(outcome?.notes).map((message, index) => (
-        <Notice key={index} tone="neutral" message={message} />
+      {listPresentItems(outcome?.notes).map(message => (
+        <Notice key={message} tone="neutral" message={message} />
       ))}
       <MethodRow calculatorId={calculatorId} />
     </Screen>

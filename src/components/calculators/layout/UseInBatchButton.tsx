@@ -71,12 +71,12 @@ export function UseInBatchButton({
       return;
     }
 
-    const shownWarnings = listPresentItems(outcome.warnings);
+    // Warnings are repeated here, because the keyboard can have hidden those on the screen.
     const concerns = listPresentItems([
       describeVolumeMismatch(batchOutcome.entry, facts),
       batchOutcome.value !== outcome.value &&
         t('calculators.send.amountChanged', { value: batchOutcome.value }),
-      ...listPresentItems(batchOutcome.warnings).filter(text => !shownWarnings.includes(text)),
+      ...(batchOutcome.warnings ?? []),
     ]);
     const isConfirmed =
       concerns.length === 0 ||
