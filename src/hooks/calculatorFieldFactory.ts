@@ -65,7 +65,7 @@ interface NumberOptions {
   digitCount?: number;
 }
 
-export interface FieldFactory {
+interface FieldFactory {
   createNumber(options: NumberOptions): CalculatorField<number>;
   createOptionalNumber(options: NumberOptions): CalculatorField<number | null>;
   createVolume(batchVolumeL?: BatchValue): CalculatorField<number>;

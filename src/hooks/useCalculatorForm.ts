@@ -13,7 +13,7 @@ import { useFieldSchemas } from './useFieldSchemas';
 import { useFormatter } from './useFormatter';
 
 /** The typed text of each field, by InputName. */
-export type FieldTexts = Record<string, string>;
+type FieldTexts = Record<string, string>;
 
 export interface CalculatorForm extends Pick<
   UseFormReturn<FieldTexts>,

@@ -3,7 +3,7 @@ import { useServices } from '../context/ServicesContext';
 import { createOverviewKey } from './journalCache';
 import { useReportFailure } from './useReportFailure';
 
-export interface NotificationPermission {
+interface NotificationPermission {
   /** Undefined until the operating system has answered. */
   hasPermission: boolean | undefined;
   refreshPermission(): Promise<unknown>;

@@ -29,7 +29,7 @@ type OperationFormOutput = Pick<CellarOperation, 'kind' | 'performedAt' | 'note'
   volumeAfter: number | null;
 };
 
-export interface OperationFormSource {
+interface OperationFormSource {
   batchId: string;
   /** The operation to edit. */
   operation?: CellarOperation;
@@ -37,7 +37,7 @@ export interface OperationFormSource {
   initialKind?: OperationKind;
 }
 
-export interface OperationForm extends RecordForm<OperationFormValues, OperationFormOutput> {
+interface OperationForm extends RecordForm<OperationFormValues, OperationFormOutput> {
   /** Undefined for a new operation. */
   deleteOperation?(): Promise<void>;
 }

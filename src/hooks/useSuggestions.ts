@@ -54,7 +54,7 @@ export function useSuggestions(
   });
 }
 
-export interface SuggestionText {
+interface SuggestionText {
   title: string;
   reason: string;
   /** The label of the button that calls `openAction`. */
@@ -85,7 +85,7 @@ export function useSuggestionText({
   };
 }
 
-export interface SuggestionActions {
+interface SuggestionActions {
   addTask(): void;
   dismiss(): void;
   /** Opens the suggestion's guide or calculator. */

@@ -14,12 +14,12 @@ import { createSerialQueue } from '../utils/serialQueue';
 import type { AppServices } from './appServices';
 
 /** Android keeps about 50 pending notifications for an app, and iOS 64. */
-export const MAX_SCHEDULED_REMINDER_COUNT = 50;
+const MAX_SCHEDULED_REMINDER_COUNT = 50;
 
 export type ReminderOutcome = 'asRequested' | 'permissionDenied' | 'schedulingFailed';
 
 /** The tasks that determine what is scheduled. A task can be in both arrays. */
-export interface ReminderTasks {
+interface ReminderTasks {
   upcomingTasks: ListedTask[];
   tasksWithNotification: ListedTask[];
 }

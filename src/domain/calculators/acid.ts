@@ -16,9 +16,9 @@ const AGENTS: Record<Acid | Deacidifier, { doseFactor: number; maxTaChangeGL: nu
   calciumCarbonate: { doseFactor: 0.667, maxTaChangeGL: 3 },
 };
 
-export const MAX_TARGET_TA_GL = 9;
-export const MIN_TARGET_TA_GL = 5;
-export const MIN_PH_FOR_ACID = 3;
+const MAX_TARGET_TA_GL = 9;
+const MIN_TARGET_TA_GL = 5;
+const MIN_PH_FOR_ACID = 3;
 
 interface TaChange {
   volumeL: number;

@@ -6,7 +6,7 @@ export type Nutrient = (typeof NUTRIENTS)[number];
 export const NITROGEN_NEEDS = ['low', 'medium', 'high'] as const;
 export type NitrogenNeed = (typeof NITROGEN_NEEDS)[number];
 
-export const MAX_ABV_FOR_DAP = 9;
+const MAX_ABV_FOR_DAP = 9;
 
 const YAN_MGL_PER_BRIX: Record<NitrogenNeed, number> = { low: 7.5, medium: 9, high: 12.5 };
 
@@ -33,7 +33,7 @@ interface NutrientInput {
   earlierGL: Partial<Record<Nutrient, number>>;
 }
 
-export type NutrientResult =
+type NutrientResult =
   | {
       status: 'dose';
       /** The next of two equal doses, or what remains of `totalG`. */

@@ -16,7 +16,7 @@ export function countDoseDigits(amount: number): number {
   return Math.min(MAX_FRACTION_DIGIT_COUNT, Math.max(0, digitCount));
 }
 
-export function roundDose(amount: number): number {
+function roundDose(amount: number): number {
   return roundToDigits(amount, countDoseDigits(amount));
 }
 

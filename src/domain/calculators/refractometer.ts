@@ -1,7 +1,7 @@
 import { correctRefractometerBrix } from '../gravity';
 import { isInRange, SG_RANGE } from '../ranges';
 
-export type RefractometerResult =
+type RefractometerResult =
   | { status: 'estimate'; sg: number }
   | { status: 'mustAltered' | 'aboveOriginalBrix' | 'implausibleSg' };
 

@@ -4,7 +4,7 @@ import type { MalolacticStatus } from './malolactic';
 
 /** The mass fraction of sorbic acid in potassium sorbate. */
 export const SORBIC_ACID_FRACTION = 0.746;
-export const MAX_SORBIC_ACID_MGL = 200;
+const MAX_SORBIC_ACID_MGL = 200;
 export const PERCEPTIBLE_SORBIC_ACID_MGL = 135;
 
 const MIN_SORBIC_ACID_MGL = 50;
@@ -13,7 +13,7 @@ const HIGH_PH_FACTOR = 1.35;
 const TABULATED_ABV_RANGE: Range = { min: 10, max: 14 };
 const MAX_TABULATED_PH = 3.5;
 
-export type SorbateResult =
+type SorbateResult =
   | {
       status: 'dose';
       massG: number;

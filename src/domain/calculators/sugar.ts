@@ -79,7 +79,7 @@ export function calculateSweetenerDose({
   return { status: 'dose', massG, finalVolumeL };
 }
 
-export type DilutionResult =
+type DilutionResult =
   | { status: 'dose'; waterL: number; finalVolumeL: number }
   | { status: 'targetNotLower' | 'targetNotAboveWater' | 'aboveMaxBrix' };
 

@@ -8,7 +8,7 @@ export type SulfiteSalt = (typeof SULFITE_SALTS)[number];
 export const SO2_FRACTIONS: Record<SulfiteSalt, number> = { potassium: 0.576, sodium: 0.674 };
 export const MOLECULAR_SO2_MGL = { red: 0.5, white: 0.8 } as const;
 /** Free SO2 above this is perceptible. */
-export const MAX_FREE_SO2_MGL = 50;
+const MAX_FREE_SO2_MGL = 50;
 /** A "10% solution" holds 100 g of powder per litre. */
 export const SOLUTION_G_PER_ML = 0.1;
 
@@ -37,7 +37,7 @@ export interface SulfiteInput {
   earlierSo2MgL: number;
 }
 
-export interface SulfiteDose {
+interface SulfiteDose {
   status: 'dose';
   targetMgL: number;
   /** True when full protection would need more than MAX_FREE_SO2_MGL. */

@@ -18,7 +18,7 @@ export interface Suggestion extends Finding {
   batch: Batch;
 }
 
-export type SuggestionLink =
+type SuggestionLink =
   { type: 'guide'; guideId: GuideId } | { type: 'calculator'; calculatorId: CalculatorId };
 
 export const SUGGESTION_LINKS: Record<SuggestionKind, SuggestionLink> = {

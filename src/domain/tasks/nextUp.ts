@@ -2,8 +2,7 @@ import type { Suggestion } from '../suggestions/suggestion';
 import type { ListedTask } from './taskList';
 import { isDueByToday } from './taskSchedule';
 
-export type NextUp =
-  { type: 'task'; task: ListedTask } | { type: 'suggestion'; suggestion: Suggestion };
+type NextUp = { type: 'task'; task: ListedTask } | { type: 'suggestion'; suggestion: Suggestion };
 
 /**
  * Selects a due reading, then the earliest open task if it is due by today, then the most urgent of

@@ -37,7 +37,7 @@ interface Remarks {
   notes?: OptionalItems<string>;
 }
 
-export interface Answer extends Remarks {
+interface Answer extends Remarks {
   status: 'answer';
   label: string;
   value: string;
