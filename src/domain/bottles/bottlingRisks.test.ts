@@ -31,38 +31,34 @@ test('refractometer readings do not count', () => {
 });
 
 test.each([
-  [
-    '6 days apart',
-    [
-      [7, 0.995],
-      [1, 0.995],
-    ],
-  ],
-  [
-    '0.002 apart',
-    [
-      [8, 0.997],
-      [1, 0.995],
-    ],
-  ],
-  [
-    'stable only before the latest fall',
-    [
-      [30, 1.09],
-      [20, 1.09],
-      [1, 0.995],
-    ],
-  ],
-  [
-    'equal on both sides of a refermentation',
-    [
-      [10, 0.995],
-      [5, 1.01],
-      [1, 0.995],
-    ],
-  ],
-])('readings that are %s are not stable', (_description, pairs) => {
-  expect(findRisks(buildReadings(...pairs))).toEqual([{ kind: 'notStable' }]);
+  ['6 days apart', buildReadings([7, 0.995], [1, 0.995])],
+  ['0.002 apart', buildReadings([8, 0.997], [1, 0.995])],
+  ['equal only before the wine was dry', buildReadings([30, 1.09], [20, 1.09], [1, 0.995])],
+])('readings that are %s are not stable', (_description, readings) => {
+  expect(findRisks(readings)).toEqual([{ kind: 'notStable' }]);
+});
+
+test.each([
+  ['between', buildReadings([10, 0.995], [5, 0.998], [1, 0.995])],
+  ['after', buildReadings([20, 0.995], [10, 0.995], [1, 0.993])],
+])('a different dry reading %s a stable pair is no risk', (_position, readings) => {
+  expect(findRisks(readings)).toEqual([]);
+});
+
+test('stable wine that was stabilized and then sweetened has no risk', () => {
+  const sugar = buildAddition({ category: 'sugar', addedAt: getDaysAgo(2) });
+  const readings = buildReadings([20, 0.995], [10, 0.995], [1, 1.01]);
+  expect(findRisks(readings, [SORBATE, SULFITE, sugar])).toEqual([]);
+});
+
+test('a stable SG of 0.999 is not dry', () => {
+  expect(findRisks(buildReadings([8, 0.999], [1, 0.999]))).toMatchObject([{ kind: 'notDry' }]);
+});
+
+test('sugar after a stable pair needs a new pair', () => {
+  const sugar = buildAddition({ category: 'sugar', addedAt: getDaysAgo(2) });
+  const readings = buildReadings([20, 0.992], [10, 0.992], [1, 0.997]);
+  expect(findRisks(readings, [sugar])).toEqual([{ kind: 'notStable' }]);
 });
 
 test('stable sweet wine names the missing stabilizer', () => {

@@ -1,7 +1,6 @@
 import { countCalendarDays } from '../dates';
 import { calculateSgDrop } from '../gravity';
 import { filterAdditions, type BatchHistory } from '../history/batchHistory';
-import { SWEETENING_RISE } from '../history/stage';
 import type { Reading } from '../records/reading';
 
 export const BOTTLING_LIMITS = { stableDayCount: 7, maxSgMovement: 0.001, maxDrySg: 0.998 };
@@ -25,33 +24,38 @@ export function findBottlingRisks(history: BatchHistory, bottledAt: string): Bot
   const latestReading = readings.at(-1);
   if (!latestReading) return [{ kind: 'noHydrometerReading' }];
 
-  const risks: BottlingRisk[] = isSgStable(readings, latestReading) ? [] : [{ kind: 'notStable' }];
   const missingStabilizers = STABILIZERS.filter(
     category => filterAdditions(additions, category).length === 0,
   );
-  if (missingStabilizers.length === 0) return risks;
+  const listStabilityRisks = (candidates: Reading[]): BottlingRisk[] =>
+    hasStablePair(readings, candidates) ? [] : [{ kind: 'notStable' }];
+  if (missingStabilizers.length === 0) return listStabilityRisks(readings);
 
-  const { sg, takenAt } = latestReading;
-  if (calculateSgDrop(sg, BOTTLING_LIMITS.maxDrySg) > 0) {
-    risks.push({ kind: 'notDry', sg, missingStabilizers });
-  } else if (filterAdditions(additions, 'sugar').some(sugar => sugar.addedAt >= takenAt)) {
-    risks.push({ kind: 'laterSugar', sg, missingStabilizers });
-  }
-  return risks;
+  const sugarAddedAt = filterAdditions(additions, 'sugar').at(-1)?.addedAt ?? '';
+  const isDry = ({ sg }: Reading): boolean => calculateSgDrop(sg, BOTTLING_LIMITS.maxDrySg) <= 0;
+  const isDryAfterSugar = (reading: Reading): boolean =>
+    isDry(reading) && reading.takenAt > sugarAddedAt;
+  // Equal readings from before the wine was dry, such as a slow start, show nothing about its end.
+  if (isDryAfterSugar(latestReading)) return listStabilityRisks(readings.filter(isDryAfterSugar));
+
+  const kind = isDry(latestReading) ? 'laterSugar' : 'notDry';
+  return [...listStabilityRisks(readings), { kind, sg: latestReading.sg, missingStabilizers }];
 }
 
 /**
- * True when `latestReading` agrees with a reading at least `stableDayCount` days earlier, and SG did
- * not move by more than measurement noise between them.
+ * True when one of `candidates` is within `maxSgMovement` of one of `readings` that was taken at
+ * least `stableDayCount` days before it.
  */
-function isSgStable(readings: Reading[], latestReading: Reading): boolean {
-  for (const reading of [...readings].reverse()) {
-    const sgMovement = Math.abs(calculateSgDrop(reading.sg, latestReading.sg));
-    if (sgMovement >= SWEETENING_RISE) return false;
-    const dayCount = countCalendarDays(reading.takenAt, latestReading.takenAt);
-    if (dayCount >= BOTTLING_LIMITS.stableDayCount && sgMovement <= BOTTLING_LIMITS.maxSgMovement) {
-      return true;
-    }
-  }
-  return false;
+function hasStablePair(readings: Reading[], candidates: Reading[]): boolean {
+  const { maxSgMovement, stableDayCount } = BOTTLING_LIMITS;
+  // Latest first, because a stable pair is usually at the end of the log.
+  return [...candidates]
+    .reverse()
+    .some(later =>
+      readings.some(
+        earlier =>
+          Math.abs(calculateSgDrop(earlier.sg, later.sg)) <= maxSgMovement &&
+          countCalendarDays(earlier.takenAt, later.takenAt) >= stableDayCount,
+      ),
+    );
 }
