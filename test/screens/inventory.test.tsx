@@ -156,6 +156,17 @@ test('an empty inventory offers to bottle the active batch', async () => {
   expect(await screen.findByLabelText('Bottles filled')).toHaveDisplayValue('30');
 });
 
+test('an empty inventory with several batches asks which one to bottle', async () => {
+  const damson = buildBatch({ id: 'damson', name: 'Damson', status: 'finished', volume: 4.5 });
+  await renderApp({ records: { batches: [buildBatch(), damson] } });
+
+  await pressTab('Inventory');
+  await pressButton('Bottle a batch');
+  await pressButton(/^Damson/);
+
+  expect(await screen.findByLabelText('Bottles filled')).toHaveDisplayValue('6');
+});
+
 test('an inventory of 500 lots mounts only the rows near the viewport', async () => {
   const lots = Array.from({ length: 500 }, () => buildBottleLot());
   await renderApp({ records: { batches: [buildBatch()], bottleLots: lots } });

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDialogs } from '../../context/DialogContext';
 import type { Batch } from '../../domain/records/batch';
 import { useBatches } from '../../hooks/useBatches';
-import { useFormatter } from '../../hooks/useFormatter';
+import { BatchPickerSheet } from '../batches/BatchPickerSheet';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { BottleGroup } from './BottleGroup';
@@ -12,26 +11,11 @@ import { BottleGroup } from './BottleGroup';
 export function EmptyInventory(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showMenu } = useDialogs();
-  const { formatFullDate } = useFormatter();
-  const activeBatches = useBatches().data?.filter(batch => batch.status === 'active') ?? [];
+  const [firstBatch, secondBatch] = useBatches().data ?? [];
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
 
-  function openBottleForm(batch: Batch): void {
-    navigation.navigate('BottleForm', { batchId: batch.id });
-  }
-
-  function chooseBatch(): void {
-    const [firstBatch, secondBatch] = activeBatches;
-    if (firstBatch && !secondBatch) return openBottleForm(firstBatch);
-    showMenu({
-      title: t('bottles.inventory.chooseBatch'),
-      actions: activeBatches.map(batch => ({
-        icon: 'demijohn-outline',
-        label: batch.name,
-        description: formatFullDate(batch.startDate),
-        onPress: () => openBottleForm(batch),
-      })),
-    });
+  function openBottleForm(batch: Batch | null): void {
+    if (batch) navigation.navigate('BottleForm', { batchId: batch.id });
   }
 
   return (
@@ -40,8 +24,12 @@ export function EmptyInventory(): ReactElement {
       title={t('bottles.inventory.emptyTitle')}
       message={t('bottles.inventory.emptyMessage')}
     >
-      {activeBatches.length > 0 ? (
-        <Button icon="add" label={t('bottles.inventory.bottleBatch')} onPress={chooseBatch} />
+      {firstBatch ? (
+        <Button
+          icon="add"
+          label={t('bottles.inventory.bottleBatch')}
+          onPress={() => (secondBatch ? setIsPickerVisible(true) : openBottleForm(firstBatch))}
+        />
       ) : (
         <Button
           label={t('bottles.inventory.goToCellar')}
@@ -52,6 +40,12 @@ export function EmptyInventory(): ReactElement {
         variant="link"
         label={t('bottles.inventory.readGuide')}
         onPress={() => navigation.navigate('Guide', { guideId: 'bottling' })}
+      />
+      <BatchPickerSheet
+        title={t('bottles.inventory.chooseBatch')}
+        isVisible={isPickerVisible}
+        onRequestClose={() => setIsPickerVisible(false)}
+        onSelect={openBottleForm}
       />
     </EmptyState>
   );
