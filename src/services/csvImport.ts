@@ -76,7 +76,12 @@ export async function previewCsvImport(
   const { batchId, text, answers } = request;
   const { parseReadingsCsvInSteps } = await import('../domain/csv/parseReadingsCsv');
   const history = (await findBatchHistory(database, batchId)) ?? undefined;
-  const steps = parseReadingsCsvInSteps(text, { ...answers, history, now: clock.getNow() });
+  const steps = parseReadingsCsvInSteps(text, {
+    ...answers,
+    history,
+    startDate: history?.batch.startDate,
+    now: clock.getNow(),
+  });
   const parsedCsv = await runSteps(steps, request);
 
   const newRecords = await findNewRecords(database, batchId, parsedCsv);

@@ -32,6 +32,18 @@ test('the preview shows the date range and skipped rows, and saves nothing', asy
   expect(await database.$count(readings)).toBe(0);
 });
 
+test("a date without a year is placed after the batch's start", async () => {
+  await chooseFile('Date,SG\n8-Oct,1.090');
+
+  expect(await screen.findByRole('button', { name: 'Import 1 reading' })).toBeOnTheScreen();
+});
+
+test('a note with a byte that is not UTF-8 shows how to keep it', async () => {
+  await chooseFile('Date,SG,Note\n2026-10-06,1.090,Ros\ufffd');
+
+  expect(await screen.findByText(/save the sheet as CSV \(UTF-8\)/)).toBeOnTheScreen();
+});
+
 test('importing returns to the batch, which shows the readings', async () => {
   await chooseFile(LOG);
 

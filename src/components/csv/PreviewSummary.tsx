@@ -12,6 +12,9 @@ import { Card, Divider } from '../common/Card';
 import { Notice } from '../common/Notice';
 import { StatRow } from '../common/StatRow';
 
+/** Replaces each byte that is not UTF-8, such as an accent in Excel's default encoding. */
+const REPLACEMENT_CHARACTER = '\ufffd';
+
 /** The counts, date range and chart of a preview that has at least one new record. */
 export const PreviewSummary = memo(function PreviewSummary({
   preview: { readings, labTests, skippedRows, duplicateCount },
@@ -37,6 +40,15 @@ export const PreviewSummary = memo(function PreviewSummary({
 
   return (
     <>
+      {[...readings, ...labTests].some(({ note }) => note?.includes(REPLACEMENT_CHARACTER)) && (
+        <Notice message={t('csv.preview.damagedNotes')} />
+      )}
+      {duplicateCount > 0 && (
+        <Notice tone="accent" message={t('csv.preview.duplicates', { count: duplicateCount })} />
+      )}
+      {firstReading && countCalendarDays(batch.startDate, firstReading.takenAt) < 0 && (
+        <Notice message={t('csv.preview.beforeStart', { date: formatFullDate(batch.startDate) })} />
+      )}
       <Card style={styles.card}>
         <StatRow
           statistics={[
@@ -67,12 +79,6 @@ export const PreviewSummary = memo(function PreviewSummary({
         </View>
         {firstReading && <GravityChart readings={readings} color={wineColors[batch.style]} />}
       </Card>
-      {duplicateCount > 0 && (
-        <Notice tone="accent" message={t('csv.preview.duplicates', { count: duplicateCount })} />
-      )}
-      {firstReading && countCalendarDays(batch.startDate, firstReading.takenAt) < 0 && (
-        <Notice message={t('csv.preview.beforeStart', { date: formatFullDate(batch.startDate) })} />
-      )}
     </>
   );
 });

@@ -1,5 +1,5 @@
-import { MS_PER_DAY } from '../dates';
-import type { DateOrder } from './csvTypes';
+import { convertToLocalDate, MS_PER_DAY } from '../dates';
+import type { CsvOptions, DateOrder } from './csvTypes';
 
 export interface CellTime {
   /** Milliseconds since midnight on the wall clock. */
@@ -9,13 +9,16 @@ export interface CellTime {
 }
 
 export interface CellDate {
-  year: number;
+  /** Null for text such as `14-Sep`, which is how Excel saves a date typed without a year. */
+  year: number | null;
   month: number;
   day: number;
   /** True for text such as `03/10/2025`: `month` is its first number and `day` its second. */
   needsOrder: boolean;
   time: CellTime | null;
 }
+
+type Period = Pick<CsvOptions, 'startDate' | 'now'>;
 
 const MIN_YEAR = 1950;
 const MAX_YEAR = 2200;
@@ -33,6 +36,8 @@ const DAY_MONTH_NAME_PATTERN =
   /^(\d\d?)(?:st|nd|rd|th)?[-/.\s]*(?:of\s)?([a-z]{3})[a-z]*[-/.,\s]*(\d{4}|\d\d)(?![\d:.])[,\s]*(.*)$/i;
 const MONTH_NAME_DAY_PATTERN =
   /^([a-z]{3})[a-z]*[-/.\s]*(\d\d?)(?:st|nd|rd|th)?[-/.,\s]+(\d{4}|\d\d)(?![\d:.])[,\s]*(.*)$/i;
+const YEARLESS_DATE_PATTERN =
+  /^(?:\d\d?\/\d\d?|\d\d?(?:st|nd|rd|th)?[-\s][a-z]{3,9}|[a-z]{3,9}\.?[-\s]\d\d?(?:st|nd|rd|th)?)$/i;
 const TIME_PATTERN =
   /^(?:at\s)?(\d\d?)(?:[:.h]?(\d\d)(?:[:.](\d\d(?:[.,]\d+)?))?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?\s*(?:([+-])(\d\d):?(\d\d)?)?(?:\s\(.*\))?$/i;
 /** `9:00-10:00`, which TIME_PATTERN would read as a time with a UTC offset. */
@@ -53,6 +58,11 @@ export function parseCellDate(text: string): CellDate | null {
   }
 
   if (UNIX_TIME_PATTERN.test(text)) return convertEpochMs(Number(text.padEnd(13, '0')), 0);
+
+  if (YEARLESS_DATE_PATTERN.test(dateText)) {
+    const date = parseCellDate(`${dateText}/${MIN_YEAR}`);
+    return date?.month ? { ...date, year: null } : null;
+  }
 
   const dayFirst = DAY_MONTH_NAME_PATTERN.exec(dateText);
   if (dayFirst) {
@@ -94,9 +104,15 @@ function parseClockTime(text: string): CellTime | null {
 
 /**
  * Returns the instant, or null when the calendar has no such day. A date without a time is the start
- * of that local day.
+ * of that local day. A date without a year must occur exactly once in `period`.
  */
-export function resolveCellDate(date: CellDate, order: DateOrder): Date | null {
+export function resolveCellDate(
+  date: CellDate,
+  order: DateOrder,
+  period: Period = {},
+): Date | null {
+  if (date.year === null) return resolveYearlessDate(date, order, period);
+
   const isSwapped = date.needsOrder && order === 'dayFirst';
   const monthIndex = (isSwapped ? date.day : date.month) - 1;
   const day = isSwapped ? date.month : date.day;
@@ -115,6 +131,21 @@ export function resolveCellDate(date: CellDate, order: DateOrder): Date | null {
   return utcOffsetMinutes === null
     ? new Date(date.year, monthIndex, day, 0, 0, 0, timeOfDayMs)
     : new Date(utcMidnightMs + timeOfDayMs - utcOffsetMinutes * 60_000);
+}
+
+function resolveYearlessDate(
+  date: CellDate,
+  order: DateOrder,
+  { startDate, now }: Period,
+): Date | null {
+  if (!startDate || !now) return null;
+  const instants: Date[] = [];
+  for (let year = Number(startDate.slice(0, 4)); year <= now.getFullYear(); year += 1) {
+    const instant = resolveCellDate({ ...date, year }, order);
+    if (instant && instant <= now && convertToLocalDate(instant) >= startDate)
+      instants.push(instant);
+  }
+  return instants.length > 1 ? null : (instants[0] ?? null);
 }
 
 function createCellDate(

@@ -9,19 +9,19 @@ export interface Column {
 /** Each pattern matches a whole header, reduced to letters and digits. Group 1 is the unit. */
 const NAME_PATTERNS = {
   timepoint: /^timepoint$/,
-  date: /^(?:reading|sample|test|log)?(?:date|datum|fecha)(?:(?:and)?time|taken)?(utc|gmt)?$/,
+  date: /^(?:reading|sample|test|log)?(?:date|datum|fecha)(?:(?:and)?time|taken|of(?:reading|sample|test))?(utc|gmt)?$/,
   timestamp: /^(?:timestamp|logtime|takenat|created(?:at|on))(utc|gmt)?$/,
   time: /^(?:time(?:ofday)?|zeit|uhrzeit|heure|hora)(utc|gmt)?$/,
   day: /^day$/,
-  sg: /^(?:current|measured|corrected)?(?:sg|(?:specific)?gravity|hydrometer|density)(?:reading)?(?:sg)?$/,
+  sg: /^(?:current|measured|corrected)?(?:sg|spgr|(?:specific)?gravity|hydrometer|density|densite|dichte)(?:reading)?(?:sg)?$/,
   brix: /^(?:sugar|gravity|hydrometer|deg(?:rees)?|o)?(?:brix|bx|plato|balling)(?:reading)?$/,
-  refractometerBrix: /^(?:brix)?refractometer(?:brix|bx|reading)?$/,
+  refractometerBrix: /^(?:brix|sg|gravity)?refractometer(?:brix|bx|sg|reading)?$/,
   instrument: /^instrument$/,
   temp: /^(?:must|wine|juice|beer|sample)?temp(?:erature?)?(?:in)?(?:deg(?:rees)?|o)?(c|f|celsius|fahrenheit)?$/,
   ph: /^(?:must|wine|juice)?ph(?:value|level)?$/,
-  ta: /^(?:ta|(?:titratable|total)?acid(?:ity)?)(gl|g100ml)?$/,
+  ta: /^(?:ta|(?:titratable|total)?acid(?:ity)?)(gl|g100ml)?(?:(?:as)?tartaric(?:acid)?)?$/,
   freeSo2: /^(?:f|free)(?:so2|sulfites?|sulphites?)(?:mgl|ppm)?$/,
-  note: /^(?:notes?|comments?|remarks?|observations?)$/,
+  note: /^(?:notes?|comments?|remarks?|observations?|bemerkung(?:en)?)(?:(?:and)?(?:notes|comments|observations))?$/,
 };
 
 export type ColumnName = keyof typeof NAME_PATTERNS;

@@ -35,6 +35,8 @@ export function findTable(fileText: string): CsvTable | null {
   for (const delimiter of DELIMITERS) {
     const rows = parseRows(text.slice(0, CHUNK_LENGTH), delimiter).data;
     for (const [rowIndex, cells] of rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
+      // A UTF-16 header matches once its NUL characters are dropped, but none of its rows does.
+      if (cells.some(cell => cell.includes('\0'))) continue;
       const columns = matchColumns(cells);
       if (!hasRequiredColumns(columns)) continue;
       if (bestTable && countColumns(columns) <= countColumns(bestTable.columns)) continue;

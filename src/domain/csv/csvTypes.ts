@@ -29,6 +29,8 @@ export interface CsvAnswers {
 export interface CsvOptions extends CsvAnswers {
   /** Rows dated after this instant are skipped. */
   now?: Date;
+  /** The receiving batch's start. With `now`, it decides the year of a date such as `14-Sep`. */
+  startDate?: string;
   /** The receiving batch, whose entries affect the refractometer correction. */
   history?: Pick<BatchHistory, 'readings' | 'additions'>;
 }
@@ -53,12 +55,13 @@ export type SkipReason =
   | 'repeatedRow'
   | 'noMeasurement'
   | 'invalidDate'
+  | 'unknownYear'
   | 'futureDate'
   | 'invalidGravity'
   | 'gravityOutOfRange'
   | 'uncorrectable';
 
-export type OptionalField = 'time' | 'temp' | 'ph' | 'ta' | 'freeSo2';
+export type OptionalField = 'time' | 'temp' | 'ph' | 'ta' | 'taUnit' | 'freeSo2';
 
 export interface RowIssue<Reason> {
   /** The 1-based row number that a spreadsheet shows. */

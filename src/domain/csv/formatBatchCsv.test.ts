@@ -11,8 +11,8 @@ import {
   buildTask,
   buildTastingNote,
 } from '../../../test/factories';
+import { parseReadingsCsv } from '../../../test/parseReadingsCsv';
 import { formatBatchCsv } from './formatBatchCsv';
-import { parseReadingsCsv } from './parseReadingsCsv';
 
 const NO_ENTRIES = {
   readings: [],

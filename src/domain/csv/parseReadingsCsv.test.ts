@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildAddition, buildReading } from '../../../test/factories';
-import { parseReadingsCsv } from './parseReadingsCsv';
+import { parseReadingsCsv } from '../../../test/parseReadingsCsv';
 
 function parseLines(lines, options?) {
   return parseReadingsCsv(lines.join('\n'), options);
@@ -38,6 +38,9 @@ describe('formats', () => {
       'tabs, CRLF and a byte-order mark',
       '\ufeffdate\tsg\ttemp\r\n\r\n2025-09-14 12:00\t1.09\t20\r\n',
     ],
+    ['a midnight date beside a time', 'Date,Time,SG,Temp\n9/14/2025 0:00,12:00 PM,1.09,20'],
+    ['hand-written headers', 'Date of reading,Sp. Gr.,Temp. ºC\n2025-09-14 12:00,1.09,20'],
+    ['a degree sign that is not UTF-8', 'Date,SG,Temp \ufffdF\n2025-09-14 12:00,1.09,68\ufffd'],
     ['a row of units', 'Date,SG,Temp\n,,°F\n2025-09-14 12:00,1.09,68'],
   ])('reads %s', (_name, text) => {
     expect(parseReadingsCsv(text)).toMatchObject({ readings: [expectedReading], skippedRows: [] });
@@ -135,6 +138,18 @@ describe('issues', () => {
     });
   });
 
+  test('a TA of 0.65 without a unit is reported instead of stored as g/L', () => {
+    expect(parseLines(['Date,SG,TA', '2025-09-14,1.09,0.65'])).toMatchObject({
+      readings: [{ taGL: null }],
+      ignoredValues: [{ reason: 'taUnit' }],
+    });
+  });
+
+  test('a UTF-16 file has no header', () => {
+    const text = Buffer.from('Date\tSG\n2025-09-14\t1.09', 'utf16le').toString('utf8');
+    expect(parseReadingsCsv(text).failure).toEqual({ reason: 'noHeader' });
+  });
+
   test('a temperature of 999 is no temperature', () => {
     expect(parseLines(['Date,SG,Temp', '2025-09-14,1.09,999'])).toMatchObject({
       readings: [{ tempC: null }],
@@ -203,6 +218,23 @@ describe('date order', () => {
   });
 });
 
+describe('dates without a year', () => {
+  const now = new Date(2026, 1, 1);
+
+  test.each(['14-Sep', 'September 14th', '9/14'])("%s takes the batch's year", text => {
+    const { readings } = parseLines(['Date,SG', `${text},1.09`], { startDate: '2025-09-14', now });
+    expect(readings[0].takenAt).toBe(getLocalTime(9, 14));
+  });
+
+  test.each([
+    ['twice', '2024-09-01'],
+    ['never', '2025-10-01'],
+  ])('a date that occurs %s since the start is skipped', (_frequency, startDate) => {
+    const { skippedRows } = parseLines(['Date,SG', '14-Sep,1.09'], { startDate, now });
+    expect(skippedRows).toMatchObject([{ reason: 'unknownYear' }]);
+  });
+});
+
 describe('temperature unit', () => {
   function parseTemperatures(values, options?) {
     const rows = values.map((value, index) => `2025-09-1${index},1.05,${value}`);
@@ -237,6 +269,14 @@ describe('Brix instrument', () => {
   test('refractometer Brix is corrected for alcohol', () => {
     const { readings } = parseLines(fallingLines, { brixInstrument: 'refractometer' });
     expect(readings[1]).toMatchObject({ sg: expect.closeTo(0.991, 3), measuredBrix: 8 });
+  });
+
+  test.each(['Refractometer (SG)', 'SG (refractometer)'])('a %s column is corrected', header => {
+    const { readings } = parseLines([`Date,${header}`, '2025-09-14,1.101', '2025-09-24,1.032']);
+    expect(readings.map(({ sg }) => sg)).toEqual([
+      expect.closeTo(1.101, 3),
+      expect.closeTo(0.991, 3),
+    ]);
   });
 
   test("the correction starts from the batch's original reading", () => {

@@ -21,13 +21,6 @@ interface TimedRow {
  * Parses a spreadsheet of readings and lab tests. While the date order is an open question, the
  * result has no records; while the temperature unit is, those temperatures are null.
  */
-export function parseReadingsCsv(text: string, options: CsvOptions = {}): ParsedCsv {
-  const steps = parseReadingsCsvInSteps(text, options);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}
-
 export function* parseReadingsCsvInSteps(text: string, options: CsvOptions): Steps<ParsedCsv> {
   const table = findTable(text);
   if (!table) return createEmptyResult({ reason: 'noHeader' });
@@ -44,7 +37,7 @@ export function* parseReadingsCsvInSteps(text: string, options: CsvOptions): Ste
 
   // With neither a proof nor a question, both orders give the same dates.
   const dateOrder = provenOrder ?? dateQuestion?.answer ?? 'dayFirst';
-  const timedRows = sortOldestFirst(yield* resolveDates(rows, dateOrder, options.now, result));
+  const timedRows = sortOldestFirst(yield* resolveDates(rows, dateOrder, options, result));
 
   const startedAt = timedRows[0]?.instant.toISOString() ?? '';
   const { readings: storedReadings = [], additions = [] } = options.history ?? {};
@@ -107,18 +100,19 @@ function* readDataRows(table: CsvTable, issues: CsvIssues): Steps<DataRow[] | Cs
 function* resolveDates(
   rows: DataRow[],
   dateOrder: DateOrder,
-  now: Date | undefined,
+  options: CsvOptions,
   issues: CsvIssues,
 ): Steps<TimedRow[]> {
-  const nowMs = now?.getTime() ?? Infinity;
+  const nowMs = options.now?.getTime() ?? Infinity;
   const timedRows: TimedRow[] = [];
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STEP)) {
     chunk.forEach(row => {
-      const instant = resolveCellDate(row.date, dateOrder);
+      const instant = resolveCellDate(row.date, dateOrder, options);
       if (instant && instant.getTime() <= nowMs) {
         timedRows.push({ row, instant });
       } else {
-        const reason = instant ? 'futureDate' : 'invalidDate';
+        const unresolvedReason = row.date.year === null ? 'unknownYear' : 'invalidDate';
+        const reason = instant ? 'futureDate' : unresolvedReason;
         issues.skippedRows.push({ rowNumber: row.rowNumber, reason, text: row.dateText });
       }
     });

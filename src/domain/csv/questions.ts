@@ -2,7 +2,7 @@ import { convertToLocalDate } from '../dates';
 import { TEMPERATURE_C_RANGE } from '../ranges';
 import { convertFromCelsius, type TemperatureUnit } from '../units';
 import { resolveCellDate } from './cellDates';
-import type { CsvAnswers, CsvQuestion, DateOrder } from './csvTypes';
+import type { CsvAnswers, CsvOptions, CsvQuestion, DateOrder } from './csvTypes';
 import type { DataRow } from './rowReader';
 
 /** Wine is frozen below 32 °F and its yeast is dead above 50 °C. Values between suit both units. */
@@ -18,7 +18,7 @@ interface DateOrderInference {
   question: Question<'dateOrder'> | null;
 }
 
-export function inferDateOrder(rows: DataRow[], answers: CsvAnswers): DateOrderInference {
+export function inferDateOrder(rows: DataRow[], options: CsvOptions): DateOrderInference {
   const dateRows = rows.filter(({ date }) => date.needsOrder && date.month !== date.day);
   const provesDayFirst = dateRows.some(({ date }) => date.month > 12 && date.day <= 12);
   const provesMonthFirst = dateRows.some(({ date }) => date.day > 12 && date.month <= 12);
@@ -32,14 +32,14 @@ export function inferDateOrder(rows: DataRow[], answers: CsvAnswers): DateOrderI
   if (!exampleRow) return { provenOrder: null, question: null };
 
   const getExampleDate = (order: DateOrder): string | null => {
-    const date = resolveCellDate({ ...exampleRow.date, time: null }, order);
+    const date = resolveCellDate({ ...exampleRow.date, time: null }, order, options);
     return date && convertToLocalDate(date);
   };
   return {
     provenOrder: null,
     question: {
       kind: 'dateOrder',
-      answer: answers.dateOrder ?? null,
+      answer: options.dateOrder ?? null,
       exampleText: exampleRow.dateText,
       exampleDates: {
         dayFirst: getExampleDate('dayFirst'),

@@ -1,4 +1,4 @@
-import { convertBrixToSg } from '../gravity';
+import { convertBrixToSg, convertSgToBrix } from '../gravity';
 import { roundToDigits } from '../numbers';
 import { BRIX_RANGE, isInRange, SG_RANGE } from '../ranges';
 import { INSTRUMENTS, type Instrument } from '../records/reading';
@@ -42,13 +42,20 @@ export function readGravity(cells: string[], columns: Columns): RowGravity | Gra
     return { sg, isFromBrix: false, brix, instrument };
   }
 
-  if (!BRIX_UNITS.includes(number.unit)) return { reason: 'invalidGravity', text };
-  if (!isInRange(number.value, BRIX_RANGE)) return { reason: 'gravityOutOfRange', text };
+  const isRefractometer = sgText === '' && brixText === '';
+  const scaleSg = convertThousandthsToSg(number.value);
+  // A refractometer can have an SG scale. In wine it never shows a Brix as low as SG_RANGE.
+  const isSgScale =
+    isRefractometer && SG_UNITS.includes(number.unit) && isInRange(scaleSg, SG_RANGE);
+  if (!isSgScale && !BRIX_UNITS.includes(number.unit)) return { reason: 'invalidGravity', text };
+
+  const brix = isSgScale ? convertSgToBrix(scaleSg) : number.value;
+  if (!isInRange(brix, BRIX_RANGE)) return { reason: 'gravityOutOfRange', text };
   return {
-    sg: convertBrixToSg(number.value),
+    sg: convertBrixToSg(brix),
     isFromBrix: true,
-    brix: number.value,
-    instrument: sgText === '' && brixText === '' ? 'refractometer' : instrument,
+    brix,
+    instrument: isRefractometer ? 'refractometer' : instrument,
   };
 }
 

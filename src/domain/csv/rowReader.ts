@@ -28,6 +28,9 @@ interface SourceRow {
 /** A Tilt Pi logs this temperature when it has none. */
 const MISSING_TEMPERATURE = 999;
 
+/** A lower TA without a unit is probably a percentage, as American test kits give it. */
+const MIN_UNITLESS_TA = 1.5;
+
 /** The factor that converts each accepted unit to the stored unit. */
 type UnitFactors = Partial<Record<string, number>>;
 
@@ -69,10 +72,12 @@ export function createRowReader(
   }
 
   function readTime(row: SourceRow, date: CellDate): CellTime | null {
-    if (date.time) return applyHeaderTimeZone(date.time, dateColumn);
     const text = getMeasurementText(row.cells, timeColumn);
-    if (text === '') return null;
-    const time = parseCellTime(text) ?? parseCellDate(text)?.time;
+    // A spreadsheet can write a date without a time as 0:00, beside the real time.
+    if (text === '' || date.time?.timeOfDayMs) {
+      return date.time && applyHeaderTimeZone(date.time, dateColumn);
+    }
+    const time = parseCellTime(text) ?? date.time ?? parseCellDate(text)?.time;
     if (!time) return ignoreValue(row, 'time', text);
     return applyHeaderTimeZone(applyHeaderTimeZone(time, timeColumn), dateColumn);
   }
@@ -92,8 +97,12 @@ export function createRowReader(
     if (!column || text === '') return null;
     const { range, factors } = LAB_FIELDS[field];
     const number = parseCellNumber(text);
-    const factor = factors[number?.unit || column.unit];
+    const unit = number?.unit || column.unit;
+    const factor = factors[unit];
     if (!number || factor === undefined) return ignoreValue(row, field, text);
+    if (field === 'ta' && unit === '' && number.value < MIN_UNITLESS_TA) {
+      return ignoreValue(row, 'taUnit', text);
+    }
     const value = number.value * factor;
     return isInRange(value, range) ? value : ignoreValue(row, field, text);
   }
