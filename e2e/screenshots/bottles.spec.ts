@@ -30,6 +30,25 @@ test('Inventory without lots', async ({ page }) => {
   await captureMainScreen(page, 'inventory-empty');
 });
 
+test('Inventory without lots, with batches to choose from', async ({ page }) => {
+  await openApp(page, 'empty');
+  await pressButton(page, 'New batch');
+  await enterText(page, 'Name', 'Damson');
+  await pressButton(page, 'Save batch');
+  await pressButton(page, 'Batch options');
+  await pressButton(page, /^Mark finished/);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'New batch');
+  await enterText(page, 'Name', 'Elderflower');
+  await pressButton(page, 'Save batch');
+  await pressButton(page, 'Back');
+  await pressTab(page, 'Inventory');
+  await pressButton(page, 'Bottle a batch');
+  await captureScreen(page, 'inventory-choose-batch');
+  await pressButton(page, /^Elderflower/);
+  await captureScreen(page, 'bottle-form-no-readings');
+});
+
 for (const [state, storage] of [
   ['loading', 'readsHang'],
   ['error', 'readsFail'],

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { batches, bottleLots } from '../../src/database/schema';
+import { BatchDetailScreen } from '../../src/screens/batches/BatchDetailScreen';
 import {
+  BATCH_ID,
   buildBatch,
   buildBottleLot,
   buildOperation,
@@ -76,6 +78,20 @@ test('a typed count is kept when the size changes', async () => {
   await pressRadio('1500 ml');
 
   expect(screen.getByLabelText('Bottles filled')).toHaveDisplayValue('6');
+});
+
+test('a prefilled size and count replace the suggestion', async () => {
+  const { database } = await renderApp({
+    records: { batches: [buildBatch()], readings: STABLE_DRY_READINGS },
+  });
+  await openBatch();
+  const { navigation } = screen.UNSAFE_getByType(BatchDetailScreen).props;
+  const prefill = { sizeMl: 375, count: 58 };
+
+  await act(async () => navigation.navigate('BottleForm', { batchId: BATCH_ID, prefill }));
+  await pressButton('Add to inventory');
+
+  expect(await database.select().from(bottleLots)).toMatchObject([{ sizeMl: 375, countStart: 58 }]);
 });
 
 test('a count of 0 is refused', async () => {
