@@ -34,7 +34,11 @@ export interface LabelForm extends RecordForm<LabelFormValues, LabelDesign> {
   setStyle(changes: Partial<LabelStyle>): void;
 }
 
-export function useLabelForm({ batch, abv, settings }: LabelSource): LabelForm {
+/** Set `isGuardArmed` before typing can start, so that no keystroke renders the navigator. */
+export function useLabelForm(
+  { batch, abv, settings }: LabelSource,
+  isGuardArmed: boolean,
+): LabelForm {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const showToast = useShowToast();
@@ -44,7 +48,7 @@ export function useLabelForm({ batch, abv, settings }: LabelSource): LabelForm {
 
   const initialDesign = settings
     ? resolveDesign(settings)
-    : createDefaultDesign({
+    : createDefaultDesign(batch.style, {
         ...splitVintage(batch.name, dayjs(batch.startDate).year()),
         styleText: t(`labels.styles.${batch.style}`),
         abvText: abv === null ? '' : t('labels.abvValue', { percent: formatPercent(abv) }),
@@ -71,6 +75,7 @@ export function useLabelForm({ batch, abv, settings }: LabelSource): LabelForm {
     LabelDesign
   >({
     schema,
+    isGuardArmed,
     defaultValues: { ...initialDesign, vintage: initialDesign.vintage?.toString() ?? '' },
     onSave: async (design, isChanged) => {
       const savedValues = { ...form.getValues() };

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildLabelSettings, buildReadings } from '../factories';
+import { buildBatch, buildLabelSettings, buildReadings } from '../factories';
 import { WRITE_STATEMENT_PATTERN } from '../fakes/sqlDriver';
 import { listLabels, renderLabelDesigner } from '../labelDesigner';
 import {
@@ -26,6 +26,12 @@ test('a new label is prefilled from the batch', async () => {
       abvText: '12.5% ABV',
     },
   ]);
+});
+
+test('a new mead label starts from the Honey template', async () => {
+  await renderLabelDesigner({ batches: [buildBatch({ style: 'mead' })] });
+
+  expect(screen.getByRole('radio', { name: 'Honey' })).toBeChecked();
 });
 
 test('a keystroke updates the preview', async () => {
@@ -157,6 +163,15 @@ test('leaving after a save does not ask', async () => {
   await renderLabelDesigner();
   await pressRadio('Kraft');
   await pressButton('Save');
+
+  await pressButton('Back');
+
+  expect(screen.queryByRole('tab', { name: 'Template' })).not.toBeOnTheScreen();
+});
+
+test('leaving the Text tab without a change does not ask', async () => {
+  await renderLabelDesigner();
+  await pressTab('Text');
 
   await pressButton('Back');
 

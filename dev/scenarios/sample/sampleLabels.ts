@@ -17,7 +17,7 @@ function createLabel(
   }: Pick<LabelDesign, 'template' | 'title' | 'styleText' | 'abvText' | 'freeText'>,
 ): LabelSettings {
   const vintage = dayjs(getDaysAgo(BATCH_AGES[batchId])).year();
-  const design = createDefaultDesign({ ...text, vintage });
+  const design = createDefaultDesign('red', { ...text, vintage });
   return {
     ...design,
     ...switchTemplate(design, template),

@@ -52,7 +52,11 @@ export function OptionTiles<Value extends string>({
                   {renderTile(option.value)}
                 </View>
               </View>
-              <AppText variant="caption" color={isSelected ? 'text' : 'textSecondary'}>
+              <AppText
+                variant="caption"
+                color={isSelected ? 'text' : 'textSecondary'}
+                style={styles.name}
+              >
                 {option.label}
               </AppText>
             </Touchable>
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -SCREEN_GUTTER },
   row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: SCREEN_GUTTER - spacing.xs },
   option: { alignItems: 'center', gap: spacing.xs },
+  name: { paddingHorizontal: spacing.xs },
   ring: { padding: 2, borderRadius: radius.tile, borderWidth: 2, borderColor: colors.transparent },
   selected: { borderColor: colors.accent },
   tile: { borderRadius: radius.tile - spacing.xs, overflow: 'hidden' },

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 import { spacing } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
@@ -26,6 +26,8 @@ import { NumberField } from '../common/form/NumberField';
 import { SheetDiagram } from './SheetDiagram';
 
 const CUT_MARK_CHOICES = ['off', 'on'] as const;
+/** At the default text size. Narrower text moves below the diagram. */
+const MIN_SUMMARY_TEXT_WIDTH = 100;
 
 interface PrintSheetProps {
   isVisible: boolean;
@@ -46,6 +48,7 @@ export function PrintSheet({
 }: PrintSheetProps): ReactElement {
   const { t } = useTranslation();
   const { locale } = useServices();
+  const { fontScale } = useWindowDimensions();
   const labelCountSchema = useFieldSchemas().createNumber({
     range: LABEL_COUNT_RANGE,
     isInteger: true,
@@ -96,7 +99,7 @@ export function PrintSheet({
     >
       <Card style={styles.summary}>
         <SheetDiagram design={design} paperSize={paperSize} hasCutMarks={cutMarks === 'on'} />
-        <View style={styles.summaryText}>
+        <View style={[styles.summaryText, { flexBasis: MIN_SUMMARY_TEXT_WIDTH * fontScale }]}>
           <AppText variant="figure">{t('labels.print.pageCount', { count: pageCount })}</AppText>
           <AppText variant="bodyStrong" color="accent">
             {t('labels.print.labelTotal', { total: pageCount * LABELS_PER_PAGE })}
@@ -135,6 +138,6 @@ export function PrintSheet({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  summaryText: { flex: 1, gap: spacing.xs },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  summaryText: { flexGrow: 1, gap: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import { clampToRange, type Range } from '../ranges';
+import type { WineStyle } from '../records/batch';
 import type { LabelSettings } from '../records/labelSettings';
 import { HEX_COLOR_PATTERN, isSamePalette } from './colors';
 import { DEFAULT_FONT_ID, FONT_IDS, type FontId } from './fonts';
@@ -9,6 +10,13 @@ export const TEXT_SCALE_RANGE: Range = { min: 0.7, max: 1.3 };
 export const STYLE_TEXT_MAX_LENGTH = 40;
 export const ABV_TEXT_MAX_LENGTH = 20;
 export const FREE_TEXT_MAX_LENGTH = 200;
+
+/** The default template shows grapes, which these styles are not made from. */
+const TEMPLATE_BY_STYLE: Partial<Record<WineStyle, TemplateId>> = {
+  fruit: 'garden',
+  mead: 'honeycomb',
+  other: 'kraft',
+};
 
 type StoredDesign = Omit<LabelSettings, 'id' | 'batchId' | 'updatedAt'>;
 
@@ -22,12 +30,13 @@ export type LabelStyle = Pick<LabelDesign, 'template' | 'font' | 'bgColor' | 'te
 
 type LabelText = Pick<LabelDesign, 'title' | 'vintage' | 'styleText' | 'abvText'>;
 
-export function createDefaultDesign(text: LabelText): LabelDesign {
-  const { palette, fontId } = LABEL_TEMPLATES[DEFAULT_TEMPLATE_ID];
+export function createDefaultDesign(wineStyle: WineStyle, text: LabelText): LabelDesign {
+  const template = TEMPLATE_BY_STYLE[wineStyle] ?? DEFAULT_TEMPLATE_ID;
+  const { palette, fontId } = LABEL_TEMPLATES[template];
   return {
     ...text,
     ...palette,
-    template: DEFAULT_TEMPLATE_ID,
+    template,
     font: fontId,
     freeText: '',
     textScale: 1,

@@ -126,6 +126,12 @@ test('the sulfite statement is printed last, as small print', () => {
   ]);
 });
 
+test('text beyond the maximum length is not laid out', () => {
+  expect(layOutText({ freeText: 'x'.repeat(100_000) })).toEqual(
+    layOutText({ freeText: 'x'.repeat(200) }),
+  );
+});
+
 test('empty fields print nothing', () => {
   expect(listTexts({ title: ' ', vintage: null, styleText: '', abvText: '' })).toEqual([]);
 });

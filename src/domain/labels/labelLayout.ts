@@ -1,4 +1,10 @@
-import type { LabelDesign } from './design';
+import { BATCH_NAME_MAX_LENGTH } from '../ranges';
+import {
+  ABV_TEXT_MAX_LENGTH,
+  FREE_TEXT_MAX_LENGTH,
+  STYLE_TEXT_MAX_LENGTH,
+  type LabelDesign,
+} from './design';
 import { hasStatement, removeStatement } from './freeText';
 import { LABEL_TEMPLATES } from './templates';
 import type { LabelContent, LabelWording } from './templates/template';
@@ -7,12 +13,12 @@ import { layOutRegion, type PlacedLine } from './textLayout';
 export function createLabelContent(design: LabelDesign, wording: LabelWording): LabelContent {
   const { sulfiteStatement } = wording;
   return {
-    title: normalizeText(design.title),
+    title: normalizeText(design.title, BATCH_NAME_MAX_LENGTH),
     titleFontId: design.font,
     vintage: design.vintage?.toString() ?? '',
-    style: normalizeText(design.styleText),
-    abv: normalizeText(design.abvText),
-    note: normalizeText(removeStatement(design.freeText, sulfiteStatement)),
+    style: normalizeText(design.styleText, STYLE_TEXT_MAX_LENGTH),
+    abv: normalizeText(design.abvText, ABV_TEXT_MAX_LENGTH),
+    note: normalizeText(removeStatement(design.freeText, sulfiteStatement), FREE_TEXT_MAX_LENGTH),
     smallPrint: hasStatement(design.freeText, sulfiteStatement) ? sulfiteStatement : '',
     hasImage: design.imageFile !== null,
     wording,
@@ -26,7 +32,10 @@ export function layOutLabel(design: LabelDesign, wording: LabelWording): PlacedL
     .flatMap(region => layOutRegion(region, design.textScale));
 }
 
-/** Composes each letter with its accents, because the metrics list precomposed characters. */
-function normalizeText(text: string): string {
-  return text.normalize('NFC').trim();
+/**
+ * Composes each letter with its accents, because the metrics list precomposed characters. Truncating
+ * to `maxLength` code points bounds the layout time of pasted or restored text.
+ */
+function normalizeText(text: string, maxLength: number): string {
+  return Array.from(text.normalize('NFC').trim()).slice(0, maxLength).join('');
 }

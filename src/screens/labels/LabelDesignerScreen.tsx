@@ -38,11 +38,11 @@ export function LabelDesignerScreen({ route }: ScreenProps<'LabelDesigner'>): Re
 
 function LabelDesigner({ source }: { source: LabelSource }): ReactElement {
   const { t } = useTranslation();
-  const form = useLabelForm(source);
+  const [tab, setTab] = useState<DesignerTab>('template');
+  const form = useLabelForm(source, tab === 'text');
   const { control, submission, setStyle } = form;
   const image = useLabelImage(control);
   const { job, startJob, completeJob, failJob } = useLabelExport(source.batch.name);
-  const [tab, setTab] = useState<DesignerTab>('template');
   const [isPrintSheetVisible, setIsPrintSheetVisible] = useState(false);
   const design = image.status === 'unreadable' ? { ...form.design, imageFile: null } : form.design;
 
