@@ -114,3 +114,43 @@ test.each([
 ])('%s gives no ABV', (_description, pairs) => {
   expect(estimateAbv(buildHistory({ readings: buildReadings(...pairs) }))).toBeNull();
 });
+
+test('sugar logged after the same-day reading that shows it counts before that reading', () => {
+  const readings = buildReadings([30, 1.09], [6, 0.995], [5, 1.01]);
+  expect(calculateFigures(readings, [buildSugar(5, 900)])).toEqual([10.5, 12.2]);
+});
+
+test('a second dose of sugar stays after the reading that shows the first', () => {
+  const readings = buildReadings([30, 1.09], [7, 0.995], [5, 1.01]);
+  expect(calculateFigures(readings, [buildSugar(6, 900), buildSugar(5, 900)])).toEqual([
+    10.5, 11.9,
+  ]);
+});
+
+test('fermentation that ended unmeasured before sorbate and sugar still counts', () => {
+  const sorbate = buildAddition({ category: 'sorbate', addedAt: getDaysAgo(6) });
+  const readings = buildReadings([60, 1.09], [57, 1.06], [4, 1.01]);
+  const [, adjustedAbv] = calculateFigures(readings, [sorbate, buildSugar(5, 900)]);
+  expect(Math.abs(adjustedAbv - 12.2)).toBeLessThan(0.25);
+});
+
+test('a small rise in stabilised wine is not counted as fermented sugar', () => {
+  const sorbate = buildAddition({ category: 'sorbate', addedAt: getDaysAgo(21) });
+  const readings = buildReadings([60, 1.09], [22, 0.995], [4, 1.002]);
+  expect(calculateFigures(readings, [sorbate, buildSugar(20, 900)])).toEqual([11.6, 12.2]);
+});
+
+test('back-sweetening that ferments again adds its alcohol', () => {
+  const readings = buildReadings([60, 1.09], [30, 0.995], [29, 1.01], [1, 0.995]);
+  expect(calculateFigures(readings, [buildSugar(30, 900)])).toEqual([12.5, 14.1]);
+});
+
+test('a must diluted on its first day starts from the reading after the water', () => {
+  const water = buildAddition({ category: 'water', unit: 'L', addedAt: getDaysAgo(30, 10) });
+  const readings = [
+    ...buildReadings([30, 1.12]),
+    buildReading({ takenAt: getDaysAgo(30, 11), sg: 1.09 }),
+    ...buildReadings([5, 0.995]),
+  ];
+  expect(calculateFigures(readings, [water])).toEqual([16.4, 12.5]);
+});
