@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Reading } from '../domain/records/reading';
 import { insertionOrder, type Database } from './client';
 import { readings } from './schema';
@@ -29,6 +29,30 @@ export async function listAllReadings(database: Database, batchId: string): Prom
     .select()
     .from(readings)
     .where(eq(readings.batchId, batchId))
+    .orderBy(readings.takenAt, insertionOrder);
+}
+
+/**
+ * Returns the refractometer readings, and each other reading whose SG is the highest so far, oldest
+ * first. No other reading can be the original of a correction.
+ */
+export async function listCorrectionReadings(
+  database: Database,
+  batchId: string,
+): Promise<Reading[]> {
+  return database
+    .select()
+    .from(readings)
+    .where(
+      sql`rowid in (
+        select rowid from (
+          select rowid, sg, measured_brix, max(sg) filter (where measured_brix is null) over (
+            order by taken_at, rowid rows between unbounded preceding and 1 preceding
+          ) as earlier_max_sg
+          from readings where batch_id = ${batchId}
+        ) where measured_brix is not null or sg > coalesce(earlier_max_sg, 0)
+      )`,
+    )
     .orderBy(readings.takenAt, insertionOrder);
 }
 

@@ -2,7 +2,7 @@ import type { Database } from '../database/client';
 import {
   deleteReading,
   hasRefractometerReading,
-  listAllReadings,
+  listCorrectionReadings,
   upsertReading,
 } from '../database/readingRepository';
 import { recalculateRefractometerReadings } from '../domain/history/refractometer';
@@ -28,9 +28,8 @@ export async function updateRefractometerReadings(
   batchId: string,
 ): Promise<void> {
   if (!(await hasRefractometerReading(transaction, batchId))) return;
-  for (const reading of recalculateRefractometerReadings(
-    await listAllReadings(transaction, batchId),
-  )) {
+  const readings = await listCorrectionReadings(transaction, batchId);
+  for (const reading of recalculateRefractometerReadings(readings)) {
     await upsertReading(transaction, reading);
   }
 }
