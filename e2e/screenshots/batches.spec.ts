@@ -1,3 +1,5 @@
+import { test as uncheckedTest } from '@playwright/test';
+import { DENSE_BATCH_NAME } from '../../dev/scenarios/generatedJournal';
 import {
   enterText,
   openApp,
@@ -101,6 +103,11 @@ test('A long name with no, one and two readings', async ({ page }) => {
   await openApp(page, 'empty');
   await pressButton(page, 'New batch');
   await enterText(page, 'Name', 'Late-harvest Gewürztraminer from the allotment by the bridge');
+  await enterText(
+    page,
+    'Notes',
+    'Picked after the first frost, and pressed the same day. '.repeat(4),
+  );
   await pressButton(page, 'Save batch');
   await captureMainScreen(page, 'batch-detail-empty');
   for (const [index, gravity] of ['1.090', '1.088'].entries()) {
@@ -131,4 +138,31 @@ test('New batch', async ({ page }) => {
   await captureScreen(page, 'batch-form-save-failed');
   await pressButton(page, 'Close');
   await captureScreen(page, 'discard-dialog');
+});
+
+test('A batch of 10,000 readings', async ({ page }) => {
+  test.slow();
+  await openApp(page, 'large');
+  await pressButton(page, 'Search');
+  await enterText(page, 'Search batches', DENSE_BATCH_NAME);
+  await openBatch(page, DENSE_BATCH_NAME);
+  await page.getByRole('checkbox', { name: 'Temperature' }).click();
+  await captureScreen(page, 'batch-detail-dense');
+  await pressTab(page, 'Readings');
+  await captureScreen(page, 'batch-detail-dense-readings');
+});
+
+// React logs the error that the boundary catches, so the console is not checked.
+uncheckedTest('A render error', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: /^Backyard Merlot.*\d\.\d{3}/ }).waitFor();
+  // Batch Detail calls Date.parse while it renders.
+  await page.evaluate(() => {
+    Date.parse = () => {
+      throw new Error('Simulated render error');
+    };
+  });
+  await pressButton(page, /^Backyard Merlot/);
+  await page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
+  await captureScreen(page, 'render-error');
 });

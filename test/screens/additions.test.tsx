@@ -169,6 +169,15 @@ describe('prefill', () => {
     expect(await listAdditions(services)).toMatchObject([prefill]);
   });
 
+  test('closing it untouched asks nothing and saves nothing', async () => {
+    const services = await openPrefilledAddition({ ingredient: 'Honey', amount: 450 });
+
+    await pressButton('Close');
+
+    expect(screen.queryByRole('button', { name: 'Save addition' })).not.toBeOnTheScreen();
+    expect(await listAdditions(services)).toEqual([]);
+  });
+
   test('an ingredient without a category implies its category', async () => {
     await openPrefilledAddition({ ingredient: 'Honey' });
 

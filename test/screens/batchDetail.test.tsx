@@ -86,3 +86,10 @@ test('a lab test without a measurement is refused', async () => {
   expect(screen.getByText('Enter pH, TA or free SO₂')).toBeOnTheScreen();
   expect(await database.$count(labTests)).toBe(0);
 });
+
+test('Read more shows long notes in full', async () => {
+  const notes = 'Picked at dawn. '.repeat(12).trim();
+  await openBatchWith({ batches: [buildBatch({ notes })] });
+  await pressButton(/Read more$/);
+  expect(screen.getByText(notes).props.numberOfLines).toBeUndefined();
+});

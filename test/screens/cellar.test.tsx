@@ -89,3 +89,15 @@ test('Make again starts a batch today with the same recipe', async () => {
     { base: 'Grenache', style: 'rosé', status: 'active', startDate: '2026-10-15' },
   ]);
 });
+
+test('the header offers neither Calculators nor Search while the batches load', async () => {
+  const services = await createTestServices();
+  const { execute } = services.sqlDriver;
+  services.sqlDriver.execute = (statement, ...parameters) =>
+    /from "batches"/.test(statement)
+      ? new Promise(() => undefined)
+      : execute(statement, ...parameters);
+  await launchApp(services);
+  expect(screen.getByRole('button', { name: 'New batch' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Calculators|Search/ })).not.toBeOnTheScreen();
+});

@@ -19,6 +19,8 @@ import { WineTile } from '../illustrations/WineTile';
 import { StageBadge } from './StageBadge';
 
 const SPARKLINE_MIN_SCREEN_WIDTH = 370;
+/** With less width than this, the day count moves under the name. */
+const MIN_NAME_WIDTH = 100;
 
 /** Each card loads its own history, so the Cellar reads only the batches on screen. */
 export const BatchCard = memo(function BatchCard({ batch }: { batch: Batch }): ReactElement {
@@ -42,7 +44,10 @@ export const BatchCard = memo(function BatchCard({ batch }: { batch: Batch }): R
       </WineTile>
       <View style={styles.content}>
         <View style={styles.titleRow}>
-          <AppText variant="strong" numberOfLines={3} style={styles.name}>
+          <AppText
+            variant="strong"
+            style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+          >
             {batch.name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
@@ -80,8 +85,13 @@ export const BatchCard = memo(function BatchCard({ batch }: { batch: Batch }): R
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 14, padding: spacing.md, paddingRight: spacing.lg },
   content: { flex: 1, justifyContent: 'center', gap: 2 },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  name: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
   statusRow: {
     minHeight: 34,
     flexDirection: 'row',

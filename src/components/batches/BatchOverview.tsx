@@ -11,6 +11,7 @@ import { BatchChartCard } from '../chart/BatchChartCard';
 import { AppText } from '../common/AppText';
 import { Vessel } from '../illustrations/Vessel';
 import { WineTile } from '../illustrations/WineTile';
+import { BatchNotes } from './BatchNotes';
 import { BatchStatistics } from './BatchStatistics';
 import { StageBadge } from './StageBadge';
 import { SugarRisePrompt } from './SugarRisePrompt';
@@ -56,11 +57,7 @@ export const BatchOverview = memo(function BatchOverview({
       <BatchStatistics history={history} />
       <SugarRisePrompt history={history} />
       {history.readingCount > 0 && <BatchChartCard history={history} {...comparison} />}
-      {batch.notes ? (
-        <AppText variant="caption" color="textSecondary" numberOfLines={3} style={styles.notes}>
-          {batch.notes}
-        </AppText>
-      ) : null}
+      {batch.notes ? <BatchNotes notes={batch.notes} /> : null}
     </View>
   );
 });
@@ -69,5 +66,4 @@ const styles = StyleSheet.create({
   overview: { gap: spacing.md, paddingTop: 14, paddingBottom: spacing.sm },
   identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   text: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
-  notes: { paddingHorizontal: spacing.xs },
 });

@@ -13,14 +13,24 @@ interface ShortcutCardProps {
   onPress(): void;
 }
 
-const MIN_WIDTH = 164;
+const MIN_WIDTH = 132;
+const ICON_WIDTH = 32;
+/** On a narrower screen, two cards fit side by side only without their icons. */
+const ICON_MIN_SCREEN_WIDTH = 380;
 
 /** One of the Cellar's side-by-side shortcuts. */
 export function ShortcutCard({ icon, title, caption, onPress }: ShortcutCardProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width >= ICON_MIN_SCREEN_WIDTH;
   return (
-    <Card onPress={onPress} style={[styles.card, { flexBasis: MIN_WIDTH * fontScale }]}>
-      <IconTile name={icon} />
+    <Card
+      onPress={onPress}
+      style={[
+        styles.card,
+        { flexBasis: (hasIcon ? MIN_WIDTH + ICON_WIDTH : MIN_WIDTH) * fontScale },
+      ]}
+    >
+      {hasIcon && <IconTile name={icon} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="textSecondary">

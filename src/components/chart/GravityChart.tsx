@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -14,6 +14,8 @@ const HEIGHT = 164;
 const CARD_INSET = 2 * (SCREEN_GUTTER + spacing.lg + 1);
 const DRAG_THRESHOLD = 6;
 const CURSOR_SIZE = 12;
+/** How long the cursor remains after the touch ends. */
+const CURSOR_TIMEOUT_MS = 3000;
 
 interface GravityChartProps extends ChartData {
   color: string;
@@ -35,13 +37,19 @@ export function GravityChart({
   const { units, formatDate, formatGravity } = useFormatter();
   // The estimate is exact inside a full-width card, which saves a second layout.
   const [width, handleLayout] = useLayoutWidth(useWindowDimensions().width - CARD_INSET);
-  const [cursorX, setCursorX] = useState<number | null>(null);
+  const [cursor, setCursor] = useState<{ x: number; isHeld: boolean } | null>(null);
   const panGesture = usePanGesture({
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD],
-    onBegin: event => setCursorX(event.x),
-    onUpdate: event => setCursorX(event.x),
+    onBegin: ({ x }) => setCursor({ x, isHeld: true }),
+    onUpdate: ({ x }) => setCursor({ x, isHeld: true }),
+    onFinalize: () => setCursor(current => current && { ...current, isHeld: false }),
   });
+  useEffect(() => {
+    if (!cursor || cursor.isHeld) return undefined;
+    const timeout = setTimeout(() => setCursor(null), CURSOR_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [cursor]);
 
   const area = useMemo(
     () => ({ left: 44, right: width - (secondSeries ? 32 : 8), top: 6, bottom: HEIGHT - 26 }),
@@ -76,9 +84,7 @@ export function GravityChart({
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <View accessible role="img" aria-label={summary} onLayout={handleLayout} style={styles.chart}>
         <ChartPlot layout={layout} area={area} width={width} height={HEIGHT} color={color} />
-        {cursorX !== null && (
-          <ChartCursor layout={layout} cursorX={cursorX} width={width} color={color} />
-        )}
+        {cursor && <ChartCursor layout={layout} cursorX={cursor.x} width={width} color={color} />}
       </View>
     </GestureDetector>
   );

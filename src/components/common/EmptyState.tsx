@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { colors, spacing, type Tone } from '../../constants/theme';
 import { AppText } from './AppText';
@@ -16,6 +16,10 @@ interface EmptyStateProps extends PropsWithChildren {
   tone?: Tone;
 }
 
+/** On a shorter screen the illustration is half its size, so that the actions stay in view. */
+const MIN_REGULAR_SCREEN_HEIGHT = 660;
+const ILLUSTRATION_HEIGHT = 240;
+
 /** Says what belongs here. Children are the actions. */
 export function EmptyState({
   title,
@@ -25,10 +29,12 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_SCREEN_HEIGHT;
   return (
     <View style={styles.container}>
       {illustration && (
-        <View style={styles.illustration}>
+        <View style={[styles.illustration, isCompact && styles.compact]}>
           <Gradient color={colors.primary} direction="radial" opacities={[0.5, 0.22, 0]} />
           {illustration}
         </View>
@@ -55,7 +61,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.xxl,
   },
-  illustration: { width: 260, height: 240, alignItems: 'center', justifyContent: 'center' },
+  illustration: {
+    width: 260,
+    height: ILLUSTRATION_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  compact: { marginVertical: -ILLUSTRATION_HEIGHT / 4, transform: [{ scale: 0.5 }] },
   text: { maxWidth: 310, gap: spacing.sm },
   actions: { maxWidth: '100%', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.md },
 });

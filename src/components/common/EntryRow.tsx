@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { ListRow } from './ListRow';
@@ -10,23 +10,29 @@ interface EntryRowProps {
   /** The key figure, in bold at the right. */
   figure?: string;
   figureCaption?: string;
+  /** A decoration, which gives its width to the text when the text is large. */
   leading?: ReactNode;
   /** Shown in a row that has no figure. Defaults to a chevron. */
   trailing?: ReactNode;
   onPress(): void;
 }
 
+const LARGE_FONT_SCALE = 1.5;
+
 /** A ruled journal row, as the tabs of Batch Detail use. */
 export function EntryRow({
   figure,
   figureCaption,
+  leading,
   trailing,
   ...rowProps
 }: EntryRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.rule}>
       <ListRow
         {...rowProps}
+        leading={fontScale < LARGE_FONT_SCALE ? leading : null}
         trailing={
           figure === undefined ? (
             trailing

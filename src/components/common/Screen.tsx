@@ -1,4 +1,6 @@
 import {
+  use,
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -9,7 +11,9 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type TextInput } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, SCREEN_GUTTER, spacing } from '../../constants/theme';
 import { FocusOrderContext } from '../../context/FocusOrderContext';
-import { useBottomInset, useTabBarClearance } from '../../hooks/useBottomInsets';
+import { FooterHeightContext } from '../../context/FooterHeightContext';
+import { useBottomInset, useKeyboardOffset, useTabBarClearance } from '../../hooks/useBottomInsets';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { Gradient } from './Gradient';
 
 interface ScreenProps extends PropsWithChildren {
@@ -31,6 +35,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const keyboardOffset = useKeyboardOffset();
   const tabBarClearance = useTabBarClearance();
   const [focusOrder] = useState(() => new Set<RefObject<TextInput | null>>());
   const contentInset = footer ? spacing.xxl : bottomInset + spacing.lg;
@@ -38,8 +43,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // The keyboard covers the home indicator, so the footer's inset slides under it.
-      keyboardVerticalOffset={spacing.md - bottomInset}
+      keyboardVerticalOffset={keyboardOffset}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       <FocusOrderContext value={focusOrder}>
@@ -58,19 +62,23 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && (
-          <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-            <Gradient
-              color={colors.background}
-              direction="down"
-              opacities={[0, 1]}
-              style={styles.fade}
-            />
-            {footer}
-          </View>
-        )}
+        {footer && <Footer>{footer}</Footer>}
       </FocusOrderContext>
     </KeyboardAvoidingView>
+  );
+}
+
+function Footer({ children }: PropsWithChildren): ReactElement {
+  const paddingBottom = useBottomInset();
+  const registerFooter = use(FooterHeightContext);
+  const [height, handleLayout] = useLayoutSize('height');
+  useEffect(() => registerFooter?.(height), [registerFooter, height]);
+
+  return (
+    <View onLayout={handleLayout} style={[styles.footer, { paddingBottom }]}>
+      <Gradient color={colors.background} direction="down" opacities={[0, 1]} style={styles.fade} />
+      {children}
+    </View>
   );
 }
 

@@ -52,6 +52,7 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     backgroundColor: colors.sunken,
     borderRadius: radius.hero,
     borderWidth: 1,

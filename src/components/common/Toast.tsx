@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import {
   colors,
   FLOATING_SHADOW,
@@ -8,9 +8,10 @@ import {
   sizes,
   spacing,
 } from '../../constants/theme';
+import { FooterHeightContext, type RegisterFooter } from '../../context/FooterHeightContext';
 import { ToastContext, type ToastOptions } from '../../context/ToastContext';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
-import { useBottomInset } from '../../hooks/useBottomInsets';
+import { useBottomInset, useKeyboardOffset } from '../../hooks/useBottomInsets';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -18,9 +19,20 @@ import { Icon } from './Icon';
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 
+/** Shows one toast at a time, above the tab bar, every mounted footer and the keyboard. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const dismissToast = useCallback(() => setToast(null), []);
+  const keyboardOffset = useKeyboardOffset();
+  const tabBarHeight = useBottomInset() + sizes.tabBar;
+  const [footers, setFooters] = useState<{ height: number }[]>([]);
+  const bottom = Math.max(tabBarHeight, ...footers.map(({ height }) => height)) + spacing.md;
+
+  const registerFooter = useCallback<RegisterFooter>(height => {
+    const footer = { height };
+    setFooters(current => [...current, footer]);
+    return () => setFooters(current => current.filter(other => other !== footer));
+  }, []);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -32,8 +44,15 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast {...toast} onDismiss={dismissToast} />}
+      <FooterHeightContext value={registerFooter}>{children}</FooterHeightContext>
+      {/* Always mounted, because it detects only a keyboard that opens after it mounts. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={keyboardOffset}
+        style={[StyleSheet.absoluteFill, styles.overlay]}
+      >
+        {toast && <Toast {...toast} bottom={bottom} onDismiss={dismissToast} />}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
@@ -42,14 +61,14 @@ function Toast({
   message,
   isError,
   action,
+  bottom,
   onDismiss,
-}: ToastOptions & { onDismiss(): void }): ReactElement {
-  const bottom = useBottomInset() + sizes.tabBar + spacing.md;
+}: ToastOptions & { bottom: number; onDismiss(): void }): ReactElement {
   const progress = useAnimatedNumber(1, { initialValue: 0 });
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.xl, 0] });
 
   return (
-    <View style={[styles.frame, !action && styles.passive, { bottom }]}>
+    <View style={[styles.frame, !action && styles.passive, { marginBottom: bottom }]}>
       <Animated.View
         role="status"
         style={[styles.toast, { opacity: progress, transform: [{ translateY }] }]}
@@ -74,7 +93,8 @@ function Toast({
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', left: SCREEN_GUTTER, right: SCREEN_GUTTER },
+  overlay: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { marginHorizontal: SCREEN_GUTTER },
   passive: { pointerEvents: 'none' },
   toast: {
     minHeight: sizes.input,

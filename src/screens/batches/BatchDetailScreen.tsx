@@ -4,16 +4,17 @@ import { BatchJournalList } from '../../components/batches/BatchJournalList';
 import { BatchOverview } from '../../components/batches/BatchOverview';
 import { BatchPickerSheet } from '../../components/batches/BatchPickerSheet';
 import { AddEntryButton } from '../../components/batches/BatchTabPanel';
-import { BATCH_TABS } from '../../components/batches/batchTabs';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { TabStrip } from '../../components/common/TabStrip';
 import type { BatchHistory } from '../../domain/history/batchHistory';
 import { useBatchHistory } from '../../hooks/useBatches';
 import { useBatchMenu } from '../../hooks/useBatchMenu';
 import type { ScreenProps } from '../../navigation/types';
+
+/** The scroll offset at which the overview's name starts to leave the screen. */
+const NAME_SCROLL_OFFSET = 44;
 
 export function BatchDetailScreen(props: ScreenProps<'BatchDetail'>): ReactElement {
   const { batchId } = props.route.params;
@@ -31,32 +32,17 @@ function BatchDetail({
 }: ScreenProps<'BatchDetail'> & { history: BatchHistory }): ReactElement {
   const { t } = useTranslation();
   const { batchId, tab = 'readings' } = route.params;
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const [comparedBatchId, setComparedBatchId] = useState<string>();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const openMenu = useBatchMenu(history, () => setIsPickerVisible(true));
   const stopComparing = useCallback(() => setComparedBatchId(undefined), []);
 
-  const listHeader = (
-    <>
-      <BatchOverview
-        history={history}
-        comparedBatchId={comparedBatchId}
-        onStopComparing={stopComparing}
-      />
-      <TabStrip
-        label={t('batches.detail.sections')}
-        options={BATCH_TABS.map(value => ({ value, label: t(`batches.detail.tabs.${value}`) }))}
-        value={tab}
-        onChange={selectedTab => navigation.setParams({ tab: selectedTab })}
-      />
-    </>
-  );
-
   return (
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader>
+        <ScreenHeader title={isNameHidden ? history.batch.name : undefined}>
           <IconButton
             icon="calculator-outline"
             label={t('batches.calculators')}
@@ -71,7 +57,20 @@ function BatchDetail({
       }
       footer={<AddEntryButton batchId={batchId} tab={tab} />}
     >
-      <BatchJournalList history={history} tab={tab} header={listHeader} />
+      <BatchJournalList
+        history={history}
+        tab={tab}
+        shouldRevealTab={route.params.tab !== undefined}
+        onTabChange={selectedTab => navigation.setParams({ tab: selectedTab })}
+        onScroll={offset => setIsNameHidden(offset > NAME_SCROLL_OFFSET)}
+        overview={
+          <BatchOverview
+            history={history}
+            comparedBatchId={comparedBatchId}
+            onStopComparing={stopComparing}
+          />
+        }
+      />
       <BatchPickerSheet
         title={t('analysis.compare.title')}
         isVisible={isPickerVisible}

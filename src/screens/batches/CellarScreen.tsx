@@ -31,14 +31,15 @@ export function CellarScreen(): ReactElement {
   const header = (
     <>
       <TabHeader title={t('common.tabs.Cellar')}>
-        {hasBatches ? (
+        {hasBatches && (
           <IconButton
             variant="outlined"
             icon={isSearching ? 'close' : 'search'}
             label={t(isSearching ? 'batches.cellar.closeSearch' : 'common.actions.search')}
             onPress={() => setSearchQuery(isSearching ? null : '')}
           />
-        ) : (
+        )}
+        {!hasBatches && !batchesQuery.isPending && (
           <IconButton
             variant="outlined"
             icon="calculator-outline"
