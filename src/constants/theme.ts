@@ -70,6 +70,9 @@ export const radius = { tile: 12, input: 14, card: 20, hero: 28, pill: 999 } as 
 
 export const sizes = { touchTarget: 44, input: 50, button: 52, header: 52, tabBar: 62 } as const;
 
+/** From this text scale, a row drops its decoration so that long words fit. */
+export const LARGE_FONT_SCALE = 1.5;
+
 export const FLOATING_SHADOW = `0 8px 24px ${applyAlpha(BLACK, 0.45)}`;
 
 /** PostScript names. A static font is selected by name alone, never with `fontWeight`. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing, wineColors } from '../../constants/theme';
+import { LARGE_FONT_SCALE, spacing, wineColors } from '../../constants/theme';
 import { useToday } from '../../context/ClockContext';
 import { countDaysSinceStart } from '../../domain/history/batchAge';
 import { getCurrentVolumeL } from '../../domain/history/cellarState';
@@ -39,9 +39,11 @@ export const BatchCard = memo(function BatchCard({ batch }: { batch: Batch }): R
       onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
       style={styles.card}
     >
-      <WineTile wineStyle={batch.style}>
-        <Vessel wineStyle={batch.style} height={66} isFermenting={stage === 'fermenting'} />
-      </WineTile>
+      {fontScale < LARGE_FONT_SCALE && (
+        <WineTile wineStyle={batch.style}>
+          <Vessel wineStyle={batch.style} height={66} isFermenting={stage === 'fermenting'} />
+        </WineTile>
+      )}
       <View style={styles.content}>
         <View style={styles.titleRow}>
           <AppText

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, spacing } from '../../constants/theme';
+import { colors, LARGE_FONT_SCALE, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { ListRow } from './ListRow';
 
@@ -16,8 +16,6 @@ interface EntryRowProps {
   trailing?: ReactNode;
   onPress(): void;
 }
-
-const LARGE_FONT_SCALE = 1.5;
 
 /** A ruled journal row, as the tabs of Batch Detail use. */
 export function EntryRow({

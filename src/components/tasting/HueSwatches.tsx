@@ -50,7 +50,13 @@ export function HueSwatches({ text, onChange }: HueSwatchesProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, paddingBottom: spacing.xs },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   option: { width: '16.6%', alignItems: 'center', gap: 2 },
   ring: { padding: 2, borderWidth: 2, borderColor: colors.transparent, borderRadius: radius.pill },
   selectedRing: { borderColor: colors.text },

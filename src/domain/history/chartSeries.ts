@@ -1,19 +1,30 @@
+import { groupByKey } from '../../utils/collections';
 import type { SecondSeries } from '../chart/chartLayout';
-import { countCalendarDays, MS_PER_DAY } from '../dates';
+import { countCalendarDays, getDayIndex, MS_PER_DAY } from '../dates';
 import { convertFromCelsius, type TemperatureUnit } from '../units';
 import type { BatchHistory } from './batchHistory';
-import type { GravitySample } from './dailyGravity';
+import { calculateMedian, type GravitySample } from './dailyGravity';
 
+/** A dense log gives one median a day, because its swings would hide the gravity curve. */
 export function createTemperatureSeries(
-  { readings }: BatchHistory,
+  { readings, readingCount }: BatchHistory,
   unit: TemperatureUnit,
 ): SecondSeries {
-  return {
-    samples: readings.flatMap(({ takenAt, tempC }) =>
-      tempC === null ? [] : { takenAt, value: convertFromCelsius(tempC, unit) },
-    ),
-    minSpan: 6,
-  };
+  const samples = readings.flatMap(({ takenAt, tempC }) =>
+    tempC === null ? [] : { takenAt, value: convertFromCelsius(tempC, unit) },
+  );
+  const isDense = readingCount > readings.length;
+  return { samples: isDense ? calculateDailyMedians(samples) : samples, minSpan: 6 };
+}
+
+/** Each median takes the time of its day's first sample. */
+function calculateDailyMedians(samples: SecondSeries['samples']): SecondSeries['samples'] {
+  const days = groupByKey(samples, ({ takenAt }) => getDayIndex(takenAt));
+  return [...days.values()].flatMap(daySamples => {
+    const [firstSample] = daySamples;
+    const value = calculateMedian(daySamples.map(sample => sample.value));
+    return firstSample ? { ...firstSample, value } : [];
+  });
 }
 
 /** Combines the pH of readings and lab tests. */

@@ -128,3 +128,9 @@ test('a finished batch is finished even with a lot', () => {
     deriveStage(buildHistory({ batch: buildBatch({ status: 'finished' }), lotCount: 1 })),
   ).toBe('finished');
 });
+
+test('a step-fed mead that returns to the same SG is still fermenting', () => {
+  const readings = buildReadings([30, 1.1], [15, 1.01], [14, 1.04], [0, 1.01]);
+  const additions = [buildAddition({ category: 'sugar', addedAt: getDaysAgo(15, 11) })];
+  expect(deriveStage(buildHistory({ readings, additions }))).toBe('fermenting');
+});

@@ -40,7 +40,7 @@ export function findAgeingStart({ readings, additions }: BatchHistory): string |
   for (;;) {
     const ageingStart = [
       findDryReading(remainingReadings)?.takenAt,
-      findPlateauReading(remainingReadings)?.takenAt,
+      findPlateauReading(remainingReadings, sugarTimes)?.takenAt,
       stabilizerTimes.find(time => time > fermentingSince),
     ]
       .filter(time => time !== undefined)
@@ -64,8 +64,11 @@ export function findDryReading(readings: Reading[]): Reading | undefined {
   return dryReadings.find(reading => getDayIndex(reading.takenAt) - firstDayIndex >= DRY_DAY_COUNT);
 }
 
-/** Returns the first reading that ends 14 days at or under 1.020 with at most 0.001 of movement. */
-function findPlateauReading(readings: DatedReading[]): Reading | undefined {
+/**
+ * Returns the first reading that ends 14 days at or under 1.020 with at most 0.001 of movement. Equal
+ * readings on either side of a sugar addition show that the sugar fermented, so they do not count.
+ */
+function findPlateauReading(readings: DatedReading[], sugarTimes: string[]): Reading | undefined {
   let startIndex = 0;
   return readings.find(reading => {
     const lastStartDayIndex = reading.dayIndex - PLATEAU_DAY_COUNT;
@@ -75,7 +78,8 @@ function findPlateauReading(readings: DatedReading[]): Reading | undefined {
       startReading !== undefined &&
       startReading.dayIndex <= lastStartDayIndex &&
       startReading.sg <= PLATEAU_MAX_SG &&
-      Math.abs(calculateSgDrop(startReading.sg, reading.sg)) <= PLATEAU_MAX_MOVEMENT
+      Math.abs(calculateSgDrop(startReading.sg, reading.sg)) <= PLATEAU_MAX_MOVEMENT &&
+      !sugarTimes.some(time => time > startReading.takenAt && time < reading.takenAt)
     );
   });
 }
