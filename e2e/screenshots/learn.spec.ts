@@ -29,13 +29,14 @@ test('Learn', async ({ page }) => {
   await captureMainScreen(page, 'learn');
   await scrollScreen(page, 2000);
   await captureScreen(page, 'learn-end');
+  await scrollScreen(page, -2000);
   await page.getByRole('searchbox').fill('sulphite');
   await captureMainScreen(page, 'learn-search');
   await pressButton(page, /^Sulfite Protects/);
   await captureMainScreen(page, 'learn-term');
   await pressButton(page, 'Close');
   await page.getByRole('searchbox').fill('rotten eggs');
-  await captureScreen(page, 'learn-search-mentions');
+  await captureMainScreen(page, 'learn-search-mentions');
   await page.getByRole('searchbox').fill('zymurgy');
   await captureScreen(page, 'learn-search-empty');
 });
@@ -86,6 +87,16 @@ test('Guide table with large text', async ({ page }) => {
   await pressButton(page, /^Your first batch/);
   await page.getByText('White sugar').scrollIntoViewIfNeeded();
   await captureScreen(page, 'guide-table.large-text');
+});
+
+test('The longest guide title with large text', async ({ page }) => {
+  await openLearn(page);
+  await setControl(page, 'textScale', '2');
+  const card = page.getByRole('button', { name: /^Troubleshooting/ });
+  await card.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'learn-long-title.large-text');
+  await card.click();
+  await captureScreen(page, 'guide-long-title.large-text');
 });
 
 test('Glossary', async ({ page }) => {
