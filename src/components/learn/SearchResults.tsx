@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { radius } from '../../constants/theme';
 import type { GlossaryTerm, Guide } from '../../domain/learn/content';
 import { searchGuides, searchTerms, type SearchResult } from '../../domain/learn/contentSearch';
@@ -11,6 +11,9 @@ import { SectionHeader } from '../common/SectionHeader';
 import { GuideIllustration } from '../illustrations/guides/GuideIllustration';
 import { ResultRow } from './ResultRow';
 import { TermRow } from './TermRow';
+
+/** Under this width, in points at the default text size, a long title needs the whole row. */
+const MIN_WIDTH_FOR_THUMBNAIL = 260;
 
 interface SearchResultsProps {
   guides: Guide[];
@@ -58,6 +61,8 @@ interface GuideResultsProps {
 
 function GuideResults({ title, results, query }: GuideResultsProps): ReactElement | null {
   const openLink = useOpenContentLink();
+  const { width, fontScale } = useWindowDimensions();
+  const hasThumbnails = width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL;
   if (results.length === 0) return null;
   return (
     <>
@@ -69,7 +74,11 @@ function GuideResults({ title, results, query }: GuideResultsProps): ReactElemen
             title={item.title}
             excerpt={excerpt}
             query={query}
-            leading={<GuideIllustration guideId={item.id} height={54} style={styles.thumbnail} />}
+            leading={
+              hasThumbnails && (
+                <GuideIllustration guideId={item.id} height={54} style={styles.thumbnail} />
+              )
+            }
             onPress={() => openLink({ type: 'guide', id: item.id })}
           />
         ))}
