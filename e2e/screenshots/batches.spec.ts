@@ -99,6 +99,29 @@ test('Readings', async ({ page }) => {
   await captureScreen(page, 'batch-detail-readings');
 });
 
+for (const locale of ['en-US', 'de-DE']) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test("A first reading in the phone's units", async ({ page }) => {
+      await openApp(page, 'empty');
+      await pressButton(page, 'New batch');
+      await enterText(page, 'Name', 'Concord');
+      await enterText(page, 'Target volume', '5,5');
+      await pressButton(page, 'Save batch');
+      await pressButton(page, 'Add reading');
+      await enterText(page, 'Gravity', '1,092');
+      await enterText(page, 'Temperature', '38,5');
+      await enterText(page, 'pH', '3,45');
+      await captureScreen(page, `reading-form-${locale}`);
+      await pressButton(page, 'Save reading');
+      await pressTab(page, 'Readings');
+      await scrollScreen(page, -100);
+      await captureScreen(page, `batch-detail-${locale}`);
+    });
+  });
+}
+
 test('A long name with no, one and two readings', async ({ page }) => {
   await openApp(page, 'empty');
   await pressButton(page, 'New batch');

@@ -19,14 +19,13 @@ import { WineTile } from '../illustrations/WineTile';
 import { StageBadge } from './StageBadge';
 
 const SPARKLINE_MIN_SCREEN_WIDTH = 370;
-/** With less width than this, the day count moves under the name. */
-const MIN_NAME_WIDTH = 100;
 
 /** Each card loads its own history, so the Cellar reads only the batches on screen. */
 export const BatchCard = memo(function BatchCard({ batch }: { batch: Batch }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
+  const isTextLarge = fontScale >= LARGE_FONT_SCALE;
   const { formatGravity, formatVolume } = useFormatter();
   const dayCount = countDaysSinceStart(batch, useToday());
   const { data: history, isError } = useBatchHistory(batch.id);
@@ -39,17 +38,14 @@ export const BatchCard = memo(function BatchCard({ batch }: { batch: Batch }): R
       onPress={() => navigation.navigate('BatchDetail', { batchId: batch.id })}
       style={styles.card}
     >
-      {fontScale < LARGE_FONT_SCALE && (
+      {!isTextLarge && (
         <WineTile wineStyle={batch.style}>
           <Vessel wineStyle={batch.style} height={66} isFermenting={stage === 'fermenting'} />
         </WineTile>
       )}
       <View style={styles.content}>
         <View style={styles.titleRow}>
-          <AppText
-            variant="strong"
-            style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
-          >
+          <AppText variant="strong" style={isTextLarge ? styles.fullWidthName : styles.name}>
             {batch.name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
@@ -93,7 +89,8 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flex: 1 },
+  fullWidthName: { width: '100%' },
   statusRow: {
     minHeight: 34,
     flexDirection: 'row',

@@ -7,7 +7,7 @@ import { createAxis } from './axis';
 import { createScale, downsamplePoints, getExtent, type Point } from './series';
 
 /** The most points that all series of one chart have together. */
-export const MAX_CHART_POINT_COUNT = 300;
+const MAX_CHART_POINT_COUNT = 300;
 const MAX_OVERLAY_POINT_COUNT = 60;
 const FORECAST_POINT_COUNT = 8;
 const MIN_GRAVITY_SPANS: Record<GravityUnit, number> = { sg: 0.01, brix: 2.5 };
