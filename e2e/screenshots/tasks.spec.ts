@@ -45,6 +45,8 @@ test('To Do two months later', async ({ page }) => {
   await pressTab(page, 'To Do');
   await pressButton(page, /^Show \d+ more/);
   await captureMainScreen(page, 'to-do-suggestions');
+  await pressButton(page, 'Show fewer');
+  await captureScreen(page, 'to-do-suggestions-collapsed');
 });
 
 test('To Do in a large cellar', async ({ page }) => {

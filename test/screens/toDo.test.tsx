@@ -188,6 +188,24 @@ describe('suggestions', () => {
     expect(screen.getByText(reason)).toBeOnTheScreen();
   });
 
+  describe('with three suggestions', () => {
+    const batches = [1, 2, 3].map(index => buildBatch({ id: `batch-${index}` }));
+    const countSuggestions = () => screen.getAllByRole('button', { name: /^Dismiss/ }).length;
+
+    test('"Show 1 more" reveals the third', async () => {
+      await openToDo({ batches, readings: [] });
+      await pressButton('Show 1 more');
+      expect(countSuggestions()).toBe(3);
+    });
+
+    test('"Show fewer" hides the third again', async () => {
+      await openToDo({ batches, readings: [] });
+      await pressButton('Show 1 more');
+      await pressButton('Show fewer');
+      expect(countSuggestions()).toBe(2);
+    });
+  });
+
   test('Add task replaces the suggestion with a task', async () => {
     await openToDo({ readings: DRY_READINGS });
 

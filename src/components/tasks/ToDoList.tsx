@@ -18,9 +18,6 @@ import { SuggestionCard } from './SuggestionCard';
 import { TaskRow } from './TaskRow';
 import { createToDoItems, type ToDoItem } from './toDoItems';
 
-/** More cards than this would push today's tasks off the first screen. */
-const INITIAL_SUGGESTION_LIMIT = 2;
-
 interface ToDoListProps {
   taskList: TaskList;
   suggestions: Suggestion[];
@@ -31,14 +28,19 @@ export function ToDoList({ taskList, suggestions, onEndReached }: ToDoListProps)
   const { t } = useTranslation();
   const today = useToday();
   const paddingBottom = useTabBarClearance();
-  const [suggestionLimit, setSuggestionLimit] = useState(INITIAL_SUGGESTION_LIMIT);
+  const [showsAllSuggestions, setShowsAllSuggestions] = useState(false);
   const list = useRef<FlashListRef<ToDoItem>>(null);
   useScrollToTop(list);
 
   const items = useMemo(
-    () => createToDoItems({ taskList, suggestions, suggestionLimit, today }),
-    [taskList, suggestions, suggestionLimit, today],
+    () => createToDoItems({ taskList, suggestions, showsAllSuggestions, today }),
+    [taskList, suggestions, showsAllSuggestions, today],
   );
+
+  function toggleSuggestions(): void {
+    if (showsAllSuggestions) list.current?.scrollToTop();
+    setShowsAllSuggestions(!showsAllSuggestions);
+  }
 
   function renderContent(item: ToDoItem): ReactElement {
     switch (item.type) {
@@ -46,14 +48,18 @@ export function ToDoList({ taskList, suggestions, onEndReached }: ToDoListProps)
         return <SectionHeader title={t(`tasks.sections.${item.section}`)} count={item.count} />;
       case 'suggestion':
         return <SuggestionCard suggestion={item.suggestion} />;
-      case 'moreSuggestions':
+      case 'suggestionToggle':
         return (
           <Button
             variant="link"
             isCompact
-            icon="chevron-down"
-            label={t('tasks.suggestions.showMore', { count: item.hiddenCount })}
-            onPress={() => setSuggestionLimit(Infinity)}
+            icon={showsAllSuggestions ? 'chevron-up' : 'chevron-down'}
+            label={
+              showsAllSuggestions
+                ? t('tasks.suggestions.showFewer')
+                : t('tasks.suggestions.showMore', { count: item.hiddenCount })
+            }
+            onPress={toggleSuggestions}
           />
         );
       case 'nothingToday':
@@ -94,7 +100,7 @@ export function ToDoList({ taskList, suggestions, onEndReached }: ToDoListProps)
 }
 
 function hasGapAfter(item: ToDoItem): boolean {
-  return item.type === 'task' ? item.isLast : item.type !== 'moreSuggestions';
+  return item.type === 'task' ? item.isLast : item.type !== 'suggestionToggle';
 }
 
 const styles = StyleSheet.create({

@@ -2,12 +2,15 @@ import type { Suggestion } from '../../domain/suggestions/suggestion';
 import type { ListedTask, TaskList } from '../../domain/tasks/taskList';
 import { isDueByToday } from '../../domain/tasks/taskSchedule';
 
+/** More cards than this would push today's tasks off the first screen. */
+const COLLAPSED_SUGGESTION_COUNT = 2;
+
 type Section = 'suggested' | 'today' | 'upcoming' | 'done';
 
 export type ToDoItem = { key: string } & (
   | { type: 'header'; section: Section; count?: number }
   | { type: 'suggestion'; suggestion: Suggestion }
-  | { type: 'moreSuggestions'; hiddenCount: number }
+  | { type: 'suggestionToggle'; hiddenCount: number }
   | { type: 'nothingToday' }
   | { type: 'task'; task: ListedTask; isFirst: boolean; isLast: boolean }
 );
@@ -15,7 +18,7 @@ export type ToDoItem = { key: string } & (
 interface ToDoContent {
   taskList: TaskList;
   suggestions: Suggestion[];
-  suggestionLimit: number;
+  showsAllSuggestions: boolean;
   today: string;
 }
 
@@ -23,7 +26,7 @@ interface ToDoContent {
 export function createToDoItems({
   taskList: { openTasks, doneTasks, doneCount },
   suggestions,
-  suggestionLimit,
+  showsAllSuggestions,
   today,
 }: ToDoContent): ToDoItem[] {
   const todayTasks = openTasks.filter(task => isDueByToday(task, today));
@@ -32,7 +35,7 @@ export function createToDoItems({
     { key: 'nothingToday', type: 'nothingToday' },
   ];
   return [
-    ...createSuggestionItems(suggestions, suggestionLimit),
+    ...createSuggestionItems(suggestions, showsAllSuggestions),
     ...(todayTasks.length > 0 ? createTaskItems('today', todayTasks) : emptyTodayItems),
     ...createTaskItems('upcoming', openTasks.slice(todayTasks.length)),
     ...createTaskItems('done', doneTasks, doneCount),
@@ -43,13 +46,15 @@ function createHeader(section: Section, count?: number): ToDoItem {
   return { key: section, type: 'header', section, count };
 }
 
-function createSuggestionItems(suggestions: Suggestion[], limit: number): ToDoItem[] {
+function createSuggestionItems(suggestions: Suggestion[], showsAll: boolean): ToDoItem[] {
   if (suggestions.length === 0) return [];
   const items = suggestions
-    .slice(0, limit)
+    .slice(0, showsAll ? undefined : COLLAPSED_SUGGESTION_COUNT)
     .map((suggestion): ToDoItem => ({ key: suggestion.key, type: 'suggestion', suggestion }));
-  const hiddenCount = suggestions.length - limit;
-  if (hiddenCount > 0) items.push({ key: 'moreSuggestions', type: 'moreSuggestions', hiddenCount });
+  if (suggestions.length > COLLAPSED_SUGGESTION_COUNT) {
+    const hiddenCount = suggestions.length - items.length;
+    items.push({ key: 'suggestionToggle', type: 'suggestionToggle', hiddenCount });
+  }
   return [createHeader('suggested', suggestions.length), ...items];
 }
 
