@@ -15,7 +15,7 @@ import {
 } from '../services/csvImport';
 import { useJournalMutation } from './useJournalMutation';
 
-export interface CsvFileChoice {
+interface CsvFileChoice {
   /** `key` is different for each pick, even of the same file. */
   file: (CsvFile & { key: number }) | null;
   error: 'tooLarge' | 'unreadable' | null;
@@ -51,7 +51,7 @@ export function useCsvFileChoice(): CsvFileChoice {
   return { ...choice, isPicking, pickFile: () => void pickFile() };
 }
 
-export interface CsvPreviewState {
+interface CsvPreviewState {
   query: UseQueryResult<CsvPreview>;
   progress: number;
   answers: CsvAnswers;
@@ -90,7 +90,7 @@ export function useCsvPreview(batchId: string, file: CsvFile): CsvPreviewState {
   };
 }
 
-export interface CsvImportState {
+interface CsvImportState {
   /** Null unless an import is in progress. */
   progress: number | null;
   hasFailed: boolean;

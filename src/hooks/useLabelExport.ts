@@ -7,13 +7,13 @@ import type { LabelDesign } from '../domain/labels/design';
 import type { SheetOptions } from '../domain/labels/sheetLayout';
 import { shareLabel } from '../services/labelExport';
 
-export interface ExportJob {
+interface ExportJob {
   design: LabelDesign;
   /** Null exports a single image. */
   sheet: SheetOptions | null;
 }
 
-export interface LabelExporter {
+interface LabelExporter {
   /** While it is set, the screen must render a `LabelCaptureView` for it. */
   job: ExportJob | null;
   /** Ignored while another job runs. */

@@ -28,7 +28,7 @@ type LabelFormValues = Omit<LabelDesign, 'vintage'> & { vintage: string };
 
 export type LabelFormControl = Control<LabelFormValues, unknown, LabelDesign>;
 
-export interface LabelForm extends RecordForm<LabelFormValues, LabelDesign> {
+interface LabelForm extends RecordForm<LabelFormValues, LabelDesign> {
   /** The current values, saved or not. */
   design: LabelDesign;
   setStyle(changes: Partial<LabelStyle>): void;

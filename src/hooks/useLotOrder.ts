@@ -4,7 +4,7 @@ import { sortEmptyLotsLast, type InventoryItem } from '../domain/bottles/invento
 
 const NO_LOT_IDS: ReadonlySet<string> = new Set();
 
-export interface LotOrder {
+interface LotOrder {
   sortedItems: InventoryItem[];
   /** Keeps a lot at its index until the screen loses focus. */
   pinLot(lotId: string): void;

@@ -25,8 +25,7 @@ export interface CsvFile {
   text: string;
 }
 
-export type PickCsvResult =
-  { status: 'picked'; file: CsvFile } | { status: 'tooLarge' | 'cancelled' };
+type PickCsvResult = { status: 'picked'; file: CsvFile } | { status: 'tooLarge' | 'cancelled' };
 
 /** `readings` and `labTests` hold only the records that the batch does not have yet. */
 export interface CsvPreview extends ParsedCsv {
@@ -34,7 +33,7 @@ export interface CsvPreview extends ParsedCsv {
   duplicateCount: number;
 }
 
-export interface ImportCounts {
+interface ImportCounts {
   readingCount: number;
   labTestCount: number;
 }
@@ -44,7 +43,7 @@ interface ProgressOptions {
   onProgress?(fraction: number): void;
 }
 
-export interface PreviewRequest extends ProgressOptions {
+interface PreviewRequest extends ProgressOptions {
   batchId: string;
   text: string;
   answers?: CsvAnswers;
@@ -52,7 +51,7 @@ export interface PreviewRequest extends ProgressOptions {
   signal?: AbortSignal;
 }
 
-export interface ImportRequest extends ProgressOptions {
+interface ImportRequest extends ProgressOptions {
   batchId: string;
   records: CsvRecords;
 }

@@ -9,7 +9,7 @@ import type { AppServices } from './appServices';
 import { writeExportFile } from './exportFiles';
 import { createLabelSheetPdf } from './labelSheetPdf';
 
-export interface LabelExport {
+interface LabelExport {
   /** The file's name, before it is made safe and given an extension. */
   title: string;
   /** Null exports a single image. */

@@ -22,7 +22,7 @@ export interface LabelSource {
   bottleCount: number | null;
 }
 
-export interface LabelEdit {
+interface LabelEdit {
   batchId: string;
   design: LabelDesign;
   /** Only these fields of `design` replace those of a stored label. */

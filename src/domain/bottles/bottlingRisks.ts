@@ -6,7 +6,7 @@ import type { Reading } from '../records/reading';
 export const BOTTLING_LIMITS = { stableDayCount: 7, maxSgMovement: 0.001, maxDrySg: 0.998 };
 
 const STABILIZERS = ['sorbate', 'sulfite'] as const;
-export type Stabilizer = (typeof STABILIZERS)[number];
+type Stabilizer = (typeof STABILIZERS)[number];
 
 /** A reason why the wine could ferment in the bottle. */
 export type BottlingRisk =

@@ -11,7 +11,7 @@ export interface InventoryItem {
   vintage: number;
 }
 
-export interface InventoryTotals {
+interface InventoryTotals {
   bottleCount: number;
   volumeL: number;
   /** Null when no bottle is left. */

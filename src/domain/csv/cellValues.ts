@@ -1,6 +1,6 @@
 import { normalizeUnit, type Column } from './columns';
 
-export interface CellNumber {
+interface CellNumber {
   value: number;
   /** The unit that follows the number, as normalized by `normalizeUnit`, or an empty string. */
   unit: string;

@@ -24,7 +24,7 @@ const NAME_PATTERNS = {
   note: /^(?:notes?|comments?|remarks?|observations?|bemerkung(?:en)?)(?:(?:and)?(?:notes|comments|observations))?$/,
 };
 
-export type ColumnName = keyof typeof NAME_PATTERNS;
+type ColumnName = keyof typeof NAME_PATTERNS;
 export type Columns = Partial<Record<ColumnName, Column>>;
 
 /** In order of preference. A Tilt's `Timepoint` is first because a serial day is unambiguous. */

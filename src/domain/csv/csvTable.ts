@@ -17,7 +17,7 @@ export interface CsvTable {
   sampleRows: string[][];
 }
 
-export interface RowChunk {
+interface RowChunk {
   rows: string[][];
   /** The 0-based index of `rows[0]` in the file. */
   firstRowIndex: number;

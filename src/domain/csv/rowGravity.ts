@@ -13,7 +13,7 @@ export interface RowGravity {
   instrument: Instrument | null;
 }
 
-export interface GravityError {
+interface GravityError {
   reason: 'invalidGravity' | 'gravityOutOfRange';
   text: string;
 }

@@ -41,13 +41,13 @@ export interface SheetOptions {
   hasCutMarks: boolean;
 }
 
-export interface CutMark {
+interface CutMark {
   start: Point;
   end: Point;
 }
 
 /** The layout is symmetric, so it holds with the origin at the top or at the bottom. */
-export interface SheetLayout {
+interface SheetLayout {
   page: { width: number; height: number };
   labelBoxes: Box[];
   cutMarks: CutMark[];

@@ -15,7 +15,7 @@ const MIN_LETTER_SPACING = 0.002;
 const SMALL_TEXT_SCALE_EXPONENT = 0.55;
 const SMALL_TEXT_LINE_HEIGHT_FACTOR = 1.16;
 
-export type TextAnchor = 'start' | 'middle' | 'end';
+type TextAnchor = 'start' | 'middle' | 'end';
 
 export interface TextBlock {
   text: string;
