@@ -116,16 +116,17 @@ function formatCount(count: number | null): string {
 
 /** Keeps `countStart` equal to `suggestedText` until the user enters another count. */
 function useSuggestedCount(
-  { getValues, setValue }: LotForm<BottlingField>,
+  { clearErrors, getValues, setValue }: LotForm<BottlingField>,
   suggestedText: string,
 ): void {
   const previousText = useRef(suggestedText);
   useEffect(() => {
     if (getValues('countStart') === previousText.current) {
-      setValue('countStart', suggestedText, { shouldValidate: suggestedText !== '' });
+      setValue('countStart', suggestedText);
+      clearErrors('countStart');
     }
     previousText.current = suggestedText;
-  }, [suggestedText, getValues, setValue]);
+  }, [suggestedText, clearErrors, getValues, setValue]);
 }
 
 /** The form that adjusts an existing lot. */
