@@ -139,7 +139,7 @@ function createReadings(
       0.994 + gravitySpan / (1 + Math.exp((index / count - 0.25) * 16)) + random() * 0.001,
       3,
     ),
-    tempC: roundToDigits(18 + random() * 6, 1),
+    tempC: roundToDigits(20 + 3 * Math.sin((index / count) * 9) + random() * 0.3, 1),
     ph: null,
     taGL: null,
     note: null,

@@ -23,15 +23,6 @@ export async function listReadingPage(
     .offset(offset);
 }
 
-/** Returns the oldest readings first. */
-export async function listAllReadings(database: Database, batchId: string): Promise<Reading[]> {
-  return database
-    .select()
-    .from(readings)
-    .where(eq(readings.batchId, batchId))
-    .orderBy(readings.takenAt, insertionOrder);
-}
-
 /**
  * Returns the refractometer readings, and each other reading whose SG is the highest so far, oldest
  * first. No other reading can be the original of a correction.

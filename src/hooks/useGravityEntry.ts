@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { convertBrixToSg } from '../domain/gravity';
 import type { BatchHistory } from '../domain/history/batchHistory';
@@ -26,6 +26,8 @@ export interface GravityEntryRules {
   evaluateFields(fields: GravityFields): GravityEvaluation;
   /** Returns the text that the gravity field shows for `gravity` in `unit`. */
   formatField(gravity: StoredGravity, unit: GravityUnit): string;
+  /** Makes `gravity` the value that is kept while the field shows it in either unit. */
+  keepGravity(gravity: StoredGravity): void;
 }
 
 /**
@@ -39,6 +41,7 @@ export function useGravityEntry(
   const { t } = useTranslation();
   const schemas = useFieldSchemas();
   const { formatGravityValue, formatNumber } = useFormatter();
+  const [exactGravity, keepGravity] = useState(initialGravity);
   const brixSchema = useMemo(
     () => schemas.createNumber({ range: BRIX_RANGE, unit: t('common.units.brix') }),
     [schemas, t],
@@ -61,11 +64,11 @@ export function useGravityEntry(
       input.success && unit === 'brix' ? convertBrixToSg(input.data) : (input.data ?? null);
     const hasStarted = hasFermentationStarted(history, takenAt, enteredSg);
 
-    const isInitial =
-      initialGravity !== null &&
-      text === formatField(initialGravity, unit) &&
-      (instrument === 'refractometer') === (initialGravity.measuredBrix !== null);
-    if (isInitial) return { hasStarted, status: 'valid', gravity: initialGravity };
+    const showsExactGravity =
+      exactGravity !== null &&
+      text === formatField(exactGravity, unit) &&
+      (instrument === 'refractometer') === (exactGravity.measuredBrix !== null);
+    if (showsExactGravity) return { hasStarted, status: 'valid', gravity: exactGravity };
     if (!input.success) {
       return {
         hasStarted,
@@ -86,5 +89,5 @@ export function useGravityEntry(
     };
   }
 
-  return { evaluateFields, formatField };
+  return { evaluateFields, formatField, keepGravity };
 }

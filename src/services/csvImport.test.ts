@@ -1,6 +1,6 @@
 import { BATCH_ID, buildBatch, buildLabTest, buildReading, getDaysAgo } from '../../test/factories';
 import { createTestServices } from '../../test/fakeDevice';
-import { listAllReadings } from '../database/readingRepository';
+import { listAllReadings } from '../../test/storedReadings';
 import { readings } from '../database/schema';
 import { convertBrixToSg } from '../domain/gravity';
 import { exportBatchCsv } from './csvExport';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listAllReadings } from '../../src/database/readingRepository';
+import { listAllReadings } from '../storedReadings';
 import { convertBrixToSg } from '../../src/domain/gravity';
 import {
   BATCH_ID,
@@ -182,6 +182,21 @@ describe('Brix after fermentation has started', () => {
     expect(await screen.findByRole('button', { name: /Refractometer 8 °Bx/ })).toHaveTextContent(
       /≈ 0\.991/,
     );
+  });
+
+  test('stays a refractometer reading when it is viewed as SG before saving', async () => {
+    const { listReadings } = await openForm(options);
+    await pressRadio('Brix');
+    await enterText('Gravity', '8');
+    await pressRadio('Refractometer');
+
+    await pressRadio('SG');
+    await pressButton('Save reading');
+
+    expect((await listReadings())[1]).toMatchObject({
+      instrument: 'refractometer',
+      measuredBrix: 8,
+    });
   });
 
   test('remembers the instrument', async () => {

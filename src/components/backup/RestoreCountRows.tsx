@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { RestoreSummary } from '../../domain/backup/restorePlan';
 import { RECORD_TYPES } from '../../domain/records/journalRecords';
+import { useTextRelativeSize } from '../../hooks/useTextRelativeSize';
 import { joinCaption } from '../../i18n/formatter';
 import { Badge } from '../common/Badge';
 import { RowGroup } from '../common/Card';
@@ -31,8 +32,8 @@ const ICONS: Record<(typeof ROW_TYPES)[number], IconName> = {
 /** One row for each type that the backup contains. */
 export function RestoreCountRows({ counts }: Pick<RestoreSummary, 'counts'>): ReactElement | null {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasBadge = width / fontScale >= MIN_WIDTH_FOR_BADGE;
+  const { width } = useTextRelativeSize();
+  const hasBadge = width >= MIN_WIDTH_FOR_BADGE;
   const rows = ROW_TYPES.map(type => ({ type, ...counts[type] })).filter(
     ({ toAdd, existing, invalid }) => toAdd + existing + invalid > 0,
   );

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { colors, spacing, type Tone } from '../../constants/theme';
+import { useTextRelativeSize } from '../../hooks/useTextRelativeSize';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
 import { IconTile } from './IconTile';
@@ -29,8 +30,8 @@ export function EmptyState({
   tone,
   children,
 }: EmptyStateProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_SCREEN_HEIGHT;
+  const { height } = useTextRelativeSize();
+  const isCompact = height < MIN_REGULAR_SCREEN_HEIGHT;
   return (
     <View style={styles.container}>
       {illustration && (

@@ -29,7 +29,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus={autoFocus}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.4}
         value={value}
         onChangeText={onChange}
         style={styles.input}

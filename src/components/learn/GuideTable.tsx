@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { bindUnitsToNumbers } from '../../domain/learn/guideText';
+import { useTextRelativeSize } from '../../hooks/useTextRelativeSize';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../common/Card';
 
@@ -17,8 +18,8 @@ export function GuideTable({
   rows: string[][];
 }): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_THREE_COLUMN_WIDTH;
+  const { width } = useTextRelativeSize();
+  const isNarrow = width < MIN_THREE_COLUMN_WIDTH;
   const getCellStyle = (index: number): TextStyle =>
     isNarrow && index === 0 ? styles.fullWidthCell : styles.cell;
   // A phone's screen reader has no table semantics, so each row is read with its column names.

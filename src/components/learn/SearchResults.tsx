@@ -5,6 +5,7 @@ import { radius } from '../../constants/theme';
 import type { GlossaryTerm, Guide } from '../../domain/learn/content';
 import { searchGuides, searchTerms, type SearchResult } from '../../domain/learn/contentSearch';
 import { useOpenContentLink } from '../../hooks/useOpenContentLink';
+import { useTextRelativeSize } from '../../hooks/useTextRelativeSize';
 import { RowGroup } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { SectionHeader } from '../common/SectionHeader';
@@ -61,8 +62,8 @@ interface GuideResultsProps {
 
 function GuideResults({ title, results, query }: GuideResultsProps): ReactElement | null {
   const openLink = useOpenContentLink();
-  const { width, fontScale } = useWindowDimensions();
-  const hasThumbnails = width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL;
+  const { width } = useTextRelativeSize();
+  const hasThumbnails = width >= MIN_WIDTH_FOR_THUMBNAIL;
   if (results.length === 0) return null;
   return (
     <>

@@ -72,6 +72,7 @@ export function GravityInputCard({
     }
     // SG converts to what a hydrometer shows, which must not then be corrected as a refractometer value.
     if (gravity.measuredBrix === null) form.setValue('instrument', 'hydrometer');
+    gravityRules.keepGravity(gravity);
     field.onChange(gravityRules.formatField(gravity, unit));
   }
 

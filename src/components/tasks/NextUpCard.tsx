@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useNow, useToday } from '../../context/ClockContext';
 import { countCalendarDays } from '../../domain/dates';
@@ -21,6 +21,7 @@ import {
   useSuggestionText,
 } from '../../hooks/useSuggestions';
 import { useEarliestOpenTask, useToggleTask } from '../../hooks/useTasks';
+import { useTextRelativeSize } from '../../hooks/useTextRelativeSize';
 import { joinCaption } from '../../i18n/formatter';
 import { AppText } from '../common/AppText';
 import { Button, type ButtonProps } from '../common/Button';
@@ -143,7 +144,7 @@ function NextUpLayout({
   onPress,
   action,
 }: NextUpLayoutProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useTextRelativeSize();
   return (
     <Card variant="hero" style={styles.card}>
       <View style={styles.content}>
@@ -158,7 +159,7 @@ function NextUpLayout({
         </Touchable>
         <Button {...action} isCompact style={styles.button} />
       </View>
-      {history && width / fontScale >= MIN_WIDTH_FOR_VESSEL && (
+      {history && width >= MIN_WIDTH_FOR_VESSEL && (
         <Vessel
           wineStyle={history.batch.style}
           height={140}

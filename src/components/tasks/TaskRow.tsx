@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useNow, useToday } from '../../context/ClockContext';
 import { countCalendarDays } from '../../domain/dates';
@@ -11,6 +11,7 @@ import { isOverdue } from '../../domain/tasks/taskSchedule';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useReportFailure } from '../../hooks/useReportFailure';
 import { useToggleTask } from '../../hooks/useTasks';
+import { useTextRelativeSize } from '../../hooks/useTextRelativeSize';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
@@ -32,7 +33,7 @@ export const TaskRow = memo(function TaskRow({
   const navigation = useNavigation();
   const toggleTask = useToggleTask();
   const reportFailure = useReportFailure();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useTextRelativeSize();
   const isLate = isOverdue(task, useNow());
   const timeText = useTaskTimeText(task);
 
@@ -43,7 +44,7 @@ export const TaskRow = memo(function TaskRow({
     t('tasks.repeat.interval', { count: task.repeatIntervalDays });
   const reminderText = t(task.remind ? 'tasks.row.reminderOn' : 'tasks.row.reminderOff');
   const badge = !task.done && !task.remind && <Badge tone="warning" label={reminderText} />;
-  const isBadgeTrailing = width / fontScale >= MIN_WIDTH_FOR_TRAILING_BADGE;
+  const isBadgeTrailing = width >= MIN_WIDTH_FOR_TRAILING_BADGE;
 
   return (
     <View style={styles.row}>
