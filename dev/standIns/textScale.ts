@@ -7,7 +7,7 @@ interface Fiber {
   return: Fiber | null;
 }
 
-const TEXT_SELECTOR = '[dir=auto], h1[dir], input, textarea';
+const TEXT_SELECTOR = '[dir=auto], [dir=auto] span, input, textarea';
 
 /** Reads the scaling props of the Text or TextInput that rendered `element`; the browser drops them. */
 function getMaxScale(element: Element): number {
@@ -80,8 +80,9 @@ function reportFontScale(): void {
 export function followTextScale(): void {
   reportFontScale();
   const scaleText = (): void =>
-    document
-      .querySelectorAll<HTMLElement>(TEXT_SELECTOR)
+    [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)]
+      // Nested text first, so that it measures its size before it inherits a scaled one.
+      .reverse()
       .forEach(element => scaleElement(element, readScale()));
   const observer = new MutationObserver(scaleText);
   const observeText = (): void => {

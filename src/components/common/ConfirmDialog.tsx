@@ -22,13 +22,15 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   return (
     <Overlay {...overlayProps} placement="center">
-      <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
-        <AppText variant="section" role="heading" isCentered>
-          {overlayProps.title}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
+      <View style={styles.dialog}>
+        <ScrollView bounces={false} contentContainerStyle={styles.text}>
+          <AppText variant="section" role="heading" isCentered>
+            {overlayProps.title}
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            {message}
+          </AppText>
+        </ScrollView>
         <View style={styles.actions}>
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
@@ -41,19 +43,20 @@ export function ConfirmDialog({
             onPress={overlayProps.onRequestClose}
           />
         </View>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    padding: spacing.xxl,
     backgroundColor: colors.card,
     borderRadius: radius.hero,
     borderWidth: 1,
     borderColor: colors.border,
   },
-  content: { gap: spacing.sm, padding: spacing.xxl },
-  actions: { gap: spacing.sm, paddingTop: spacing.lg },
+  text: { gap: spacing.sm },
+  actions: { gap: spacing.sm, paddingTop: spacing.xxl },
 });

@@ -75,6 +75,13 @@ test('sorbate and sulfite do not replace stable readings', () => {
   expect(findRisks(buildReadings([1, 1.01]), [SORBATE, SULFITE])).toEqual([{ kind: 'notStable' }]);
 });
 
+test.each([
+  ['a slow start', buildReadings([20, 1.09], [10, 1.09], [1, 1.05])],
+  ['sweetening', buildReadings([30, 0.995], [20, 0.995], [10, 1.01], [1, 1.005])],
+])('stabilized wine that fermented after %s is not stable', (_description, readings) => {
+  expect(findRisks(readings, [SORBATE, SULFITE])).toEqual([{ kind: 'notStable' }]);
+});
+
 test('sugar after the latest dry reading is a risk', () => {
   const sugar = buildAddition({ category: 'sugar', addedAt: getDaysAgo(0) });
   expect(findRisks(buildReadings([8, 0.995], [1, 0.995]), [sugar])).toMatchObject([

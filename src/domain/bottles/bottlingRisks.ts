@@ -1,6 +1,7 @@
 import { countCalendarDays } from '../dates';
 import { calculateSgDrop } from '../gravity';
 import { filterAdditions, type BatchHistory } from '../history/batchHistory';
+import { REFERMENTATION_DROP } from '../history/stage';
 import type { Reading } from '../records/reading';
 
 export const BOTTLING_LIMITS = { stableDayCount: 7, maxSgMovement: 0.001, maxDrySg: 0.998 };
@@ -29,10 +30,11 @@ export function findBottlingRisks(history: BatchHistory, bottledAt: string): Bot
   );
   const listStabilityRisks = (candidates: Reading[]): BottlingRisk[] =>
     hasStablePair(readings, candidates) ? [] : [{ kind: 'notStable' }];
-  if (missingStabilizers.length === 0) return listStabilityRisks(readings);
+  if (missingStabilizers.length === 0) {
+    return listStabilityRisks(takeSinceLastFermentation(readings, latestReading));
+  }
 
   const sugarAddedAt = filterAdditions(additions, 'sugar').at(-1)?.addedAt ?? '';
-  const isDry = ({ sg }: Reading): boolean => calculateSgDrop(sg, BOTTLING_LIMITS.maxDrySg) <= 0;
   const isDryAfterSugar = (reading: Reading): boolean =>
     isDry(reading) && reading.takenAt > sugarAddedAt;
   // Equal readings from before the wine was dry, such as a slow start, show nothing about its end.
@@ -40,6 +42,19 @@ export function findBottlingRisks(history: BatchHistory, bottledAt: string): Bot
 
   const kind = isDry(latestReading) ? 'laterSugar' : 'notDry';
   return [...listStabilityRisks(readings), { kind, sg: latestReading.sg, missingStabilizers }];
+}
+
+function isDry({ sg }: Reading): boolean {
+  return calculateSgDrop(sg, BOTTLING_LIMITS.maxDrySg) <= 0;
+}
+
+/** Sorbate does not stop a fermentation, so a stable pair from before a later fall shows nothing. */
+function takeSinceLastFermentation(readings: Reading[], latestReading: Reading): Reading[] {
+  const hasFermentedFlags = readings.map(
+    reading =>
+      !isDry(reading) && calculateSgDrop(reading.sg, latestReading.sg) >= REFERMENTATION_DROP,
+  );
+  return readings.slice(hasFermentedFlags.lastIndexOf(true) + 1);
 }
 
 /**

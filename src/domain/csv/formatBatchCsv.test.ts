@@ -11,7 +11,7 @@ import {
   buildTask,
   buildTastingNote,
 } from '../../../test/factories';
-import { parseReadingsCsv } from '../../../test/parseReadingsCsv';
+import { parseReadingsCsv } from './parseReadingsCsv';
 import { formatBatchCsv } from './formatBatchCsv';
 
 const NO_ENTRIES = {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildAddition, buildReading } from '../../../test/factories';
-import { parseReadingsCsv } from '../../../test/parseReadingsCsv';
+import { parseReadingsCsv } from './parseReadingsCsv';
 
 function parseLines(lines, options?) {
   return parseReadingsCsv(lines.join('\n'), options);

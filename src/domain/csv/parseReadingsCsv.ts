@@ -21,6 +21,14 @@ interface TimedRow {
  * Parses a spreadsheet of readings and lab tests. While the date order is an open question, the
  * result has no records; while the temperature unit is, those temperatures are null.
  */
+export function parseReadingsCsv(text: string, options: CsvOptions = {}): ParsedCsv {
+  const steps = parseReadingsCsvInSteps(text, options);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** As `parseReadingsCsv`, but yields its progress so that the caller can keep the UI responsive. */
 export function* parseReadingsCsvInSteps(text: string, options: CsvOptions): Steps<ParsedCsv> {
   const table = findTable(text);
   if (!table) return createEmptyResult({ reason: 'noHeader' });

@@ -10,7 +10,7 @@ const DRY_DAY_COUNT = 3;
 const PLATEAU_MAX_SG = 1.02;
 const PLATEAU_DAY_COUNT = 14;
 const PLATEAU_MAX_MOVEMENT = 0.001;
-const REFERMENTATION_DROP = 0.003;
+export const REFERMENTATION_DROP = 0.003;
 /** A rise of this size is sweetening, not measurement noise. */
 export const SWEETENING_RISE = 0.003;
 
