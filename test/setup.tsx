@@ -7,8 +7,8 @@ configure({ asyncUtilTimeout: 10_000 });
 
 notifyManager.setNotifyFunction(notify => act(notify));
 
-// Tests run on real timers, and these two library components update from their own timers.
-const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'ForwardRef(FlashList)'];
+// Tests run on real timers, and these library components update from their own timers.
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
 const logError = console.error;
 console.error = (message, ...details) => {
   const isActWarning = String(message).includes('not wrapped in act');

@@ -1,4 +1,4 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { BatchHistory } from '../domain/history/batchHistory';
 import { groupByKey } from '../utils/collections';
 import { insertionOrder, type Database } from './client';
@@ -9,18 +9,20 @@ export async function findBatchHistory(
   database: Database,
   batchId: string,
 ): Promise<BatchHistory | null> {
-  const [history] = await loadHistories(database, eq(batches.id, batchId));
+  const [history] = await listBatchHistories(database, [batchId]);
   return history ?? null;
 }
 
-export async function listActiveBatchHistories(database: Database): Promise<BatchHistory[]> {
-  return loadHistories(database, eq(batches.status, 'active'));
-}
-
-/** Runs one query per table, whatever the number of matching batches. */
-async function loadHistories(database: Database, condition: SQL): Promise<BatchHistory[]> {
-  const matchingBatches = await database.select().from(batches).where(condition);
-  const batchIds = matchingBatches.map(batch => batch.id);
+/** Runs one query per table, whatever the length of `batchIds`. */
+export async function listBatchHistories(
+  database: Database,
+  batchIds: string[],
+): Promise<BatchHistory[]> {
+  if (batchIds.length === 0) return [];
+  const matchingBatches = await database
+    .select()
+    .from(batches)
+    .where(inArray(batches.id, batchIds));
 
   const [seriesByBatchId, additionGroups, operationGroups, labTestGroups, lotGroups] =
     await Promise.all([

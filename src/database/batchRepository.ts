@@ -16,6 +16,15 @@ export async function findBatch(database: Database, batchId: string): Promise<Ba
   return batch ?? null;
 }
 
+export async function listActiveBatchIds(database: Database): Promise<string[]> {
+  const rows = await database
+    .select({ id: batches.id })
+    .from(batches)
+    .where(eq(batches.status, 'active'))
+    .orderBy(batches.startDate, insertionOrder);
+  return rows.map(row => row.id);
+}
+
 export async function countActiveBatches(database: Database): Promise<number> {
   return database.$count(batches, eq(batches.status, 'active'));
 }

@@ -23,10 +23,15 @@ export function createOverviewKey(...parts: unknown[]): QueryKey {
 }
 
 /** Refreshes one batch's queries and every overview, or all queries when `batchId` is null. */
-export function invalidateJournal(queryClient: QueryClient, batchId: string | null): void {
+export async function invalidateJournal(
+  queryClient: QueryClient,
+  batchId: string | null,
+): Promise<void> {
   const predicate = ({ queryKey }: Query): boolean =>
     batchId === null || queryKey[0] === OVERVIEW_SCOPE || queryKey[1] === batchId;
   // Unobserved results are removed, so that a form never opens with outdated values.
   queryClient.removeQueries({ predicate, type: 'inactive' });
-  void queryClient.invalidateQueries({ predicate });
+  // Invalidation alone would keep a first load that started before the write.
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../context/DialogContext';
 import { useServices } from '../context/ServicesContext';
 import { useShowToast } from '../context/ToastContext';
-import { findBatchHistory, listActiveBatchHistories } from '../database/batchHistoryRepository';
+import { findBatchHistory } from '../database/batchHistoryRepository';
 import { countActiveBatches, listBatches } from '../database/batchRepository';
 import type { Database } from '../database/client';
 import { canActivateBatch } from '../domain/freeTier';
@@ -18,7 +18,8 @@ import {
   removeBatch,
   type ActivationResult,
 } from '../services/batches';
-import { createBatchKey, createOverviewKey } from './journalCache';
+import { createHistoryKey, loadActiveHistories } from './batchHistoryCache';
+import { createOverviewKey } from './journalCache';
 import { useJournalMutation } from './useJournalMutation';
 import { useReportFailure } from './useReportFailure';
 
@@ -33,7 +34,7 @@ export function createBatchHistoryQuery(
   batchId: string | undefined,
 ): UseQueryOptions<BatchHistory | null> {
   return {
-    queryKey: createBatchKey(batchId ?? '', 'history'),
+    queryKey: createHistoryKey(batchId ?? ''),
     queryFn: () => (batchId === undefined ? null : findBatchHistory(database, batchId)),
   };
 }
@@ -47,7 +48,7 @@ export function useActiveBatchHistories(): UseQueryResult<BatchHistory[]> {
   const { database } = useServices();
   return useQuery({
     queryKey: createOverviewKey('activeHistories'),
-    queryFn: () => listActiveBatchHistories(database),
+    queryFn: context => loadActiveHistories(database, context),
   });
 }
 

@@ -16,6 +16,7 @@ export function useJournalMutation<Input, Result>(
   return useMutation({
     meta: { changesJournal: true },
     mutationFn: (input: Input) => write(services, input),
-    onSettled: (_result, _error, input) => invalidateJournal(queryClient, getBatchId(input)),
+    // The write resolves without waiting for the refresh.
+    onSettled: (_result, _error, input) => void invalidateJournal(queryClient, getBatchId(input)),
   }).mutateAsync;
 }

@@ -21,7 +21,9 @@ export function useReminderSync(): void {
 
   const reconcile = useEffectEvent(() => {
     reconcileReminders(services).then(
-      failureCount => failureCount > 0 && invalidateJournal(queryClient, null),
+      async failureCount => {
+        if (failureCount > 0) await invalidateJournal(queryClient, null);
+      },
       // No user action waits for this run, and the next foreground or task change repeats it.
       error => console.warn('Reminder reconciliation failed', error),
     );
