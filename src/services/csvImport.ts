@@ -57,13 +57,15 @@ interface ImportRequest extends ProgressOptions {
 }
 
 export async function pickCsvFile({ documents, fileSystem }: AppServices): Promise<PickCsvResult> {
-  const document = await documents.pickDocument({ maxByteCount: MAX_CSV_MEGABYTES * 1024 * 1024 });
-  if (document.status !== 'picked') return document;
+  const pickedDocument = await documents.pickDocument({
+    maxByteCount: MAX_CSV_MEGABYTES * 1024 * 1024,
+  });
+  if (pickedDocument.status !== 'picked') return pickedDocument;
   try {
-    const text = await fileSystem.readFile(document.path, 'utf8');
-    return { status: 'picked', file: { name: document.name, text } };
+    const text = await fileSystem.readFile(pickedDocument.path, 'utf8');
+    return { status: 'picked', file: { name: pickedDocument.name, text } };
   } finally {
-    await document.release();
+    await pickedDocument.release();
   }
 }
 
