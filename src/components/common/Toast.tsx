@@ -1,5 +1,12 @@
 import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {
   colors,
   FLOATING_SHADOW,
@@ -16,6 +23,8 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 
+/** With less room than this for the message, the action moves under it. */
+const MIN_MESSAGE_WIDTH = 130;
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 
@@ -64,6 +73,7 @@ function Toast({
   bottom,
   onDismiss,
 }: ToastOptions & { bottom: number; onDismiss(): void }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const progress = useAnimatedNumber(1, { initialValue: 0 });
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.xl, 0] });
 
@@ -74,7 +84,9 @@ function Toast({
         style={[styles.toast, { opacity: progress, transform: [{ translateY }] }]}
       >
         {isError && <Icon name="alert-circle" color={colors.danger} />}
-        <AppText style={styles.message}>{message}</AppText>
+        <AppText style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+          {message}
+        </AppText>
         {action && (
           <Button
             variant="link"
@@ -99,13 +111,16 @@ const styles = StyleSheet.create({
   toast: {
     minHeight: sizes.input,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.elevated,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
   action: { marginRight: -spacing.lg },
 });
