@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius } from '../../constants/theme';
 import type { GlossaryTerm, Guide } from '../../domain/learn/content';
 import { searchGuides, searchTerms, type SearchResult } from '../../domain/learn/contentSearch';
