@@ -5,8 +5,8 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AppState } from 'react-native';
 import { convertToLocalDate } from '../domain/dates';
+import { subscribeToForeground } from '../utils/foreground';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -21,12 +21,10 @@ export function ClockProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     const interval = setInterval(() => setNow(clock.getNow()), TICK_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') setNow(clock.getNow());
-    });
+    const unsubscribe = subscribeToForeground(() => setNow(clock.getNow()));
     return () => {
       clearInterval(interval);
-      subscription.remove();
+      unsubscribe();
     };
   }, [clock]);
 

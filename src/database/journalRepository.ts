@@ -1,4 +1,3 @@
-import { count } from 'drizzle-orm';
 import { mapRecordTypes } from '../domain/backup/format';
 import {
   RECORD_TYPES,
@@ -60,8 +59,7 @@ export async function readLabelledBatchIds(database: Database): Promise<Set<stri
 export async function countRecords(database: Database): Promise<Record<RecordType, number>> {
   const recordCounts = mapRecordTypes(() => 0);
   for (const recordType of RECORD_TYPES) {
-    const [row] = await database.select({ rowCount: count() }).from(tables[recordType]);
-    recordCounts[recordType] = row?.rowCount ?? 0;
+    recordCounts[recordType] = await database.$count(tables[recordType]);
   }
   return recordCounts;
 }

@@ -2,7 +2,6 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../context/DialogContext';
 import { useServices } from '../context/ServicesContext';
-import { useShowToast } from '../context/ToastContext';
 import {
   decrementCountLeft,
   deleteBottleLot,
@@ -18,6 +17,7 @@ import { createBatchKey, createOverviewKey } from './journalCache';
 import { useEntryMutations, type EntryMutations } from './useEntryMutations';
 import { useJournalMutation } from './useJournalMutation';
 import { useReportFailure } from './useReportFailure';
+import { useShowUndoToast } from './useShowUndoToast';
 
 /** Loads the lots of one batch, or of all batches when `batchId` is undefined. */
 export function useInventoryItems(batchId?: string): UseQueryResult<InventoryItem[]> {
@@ -62,7 +62,7 @@ export function useBottleLotMutations(): EntryMutations<BottleLot> {
 export function useTakeBottle(): (item: InventoryItem) => void {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const reportFailure = useReportFailure();
   const decrement = useJournalMutation(
     ({ database }, lot: BottleLot) => decrementCountLeft(database, lot.id),
@@ -77,13 +77,7 @@ export function useTakeBottle(): (item: InventoryItem) => void {
     decrement(lot).then(isDecremented => {
       if (!isDecremented) return;
       haptics.playLightImpact();
-      showToast({
-        message: t('bottles.lot.opened', { name: batchName }),
-        action: {
-          label: t('common.actions.undo'),
-          onPress: () => void increment(lot).catch(reportFailure),
-        },
-      });
+      showUndoToast(t('bottles.lot.opened', { name: batchName }), () => increment(lot));
     }, reportFailure);
   };
 }

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { useShowToast } from '../context/ToastContext';
 import { reconcileEntitlement } from '../services/purchase';
+import { subscribeToForeground } from '../utils/foreground';
 
 /** Reconciles Pro with the store at launch, on each return to the foreground and on store updates. */
 export function useEntitlementSync(): void {
@@ -25,13 +25,11 @@ export function useEntitlementSync(): void {
     }
 
     const unsubscribeFromStore = services.billing.subscribeToUpdates(syncEntitlement);
-    const appStateSubscription = AppState.addEventListener('change', state => {
-      if (state === 'active') syncEntitlement();
-    });
+    const unsubscribeFromForeground = subscribeToForeground(syncEntitlement);
     syncEntitlement();
     return () => {
       unsubscribeFromStore();
-      appStateSubscription.remove();
+      unsubscribeFromForeground();
     };
   }, [services, showToast, t]);
 }

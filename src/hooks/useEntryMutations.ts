@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { useShowToast } from '../context/ToastContext';
 import type { Database } from '../database/client';
 import { useJournalMutation } from './useJournalMutation';
-import { useReportFailure } from './useReportFailure';
+import { useShowUndoToast } from './useShowUndoToast';
 
 interface EntryOperations<Entry> {
   upsertEntry(database: Database, entry: Entry): Promise<void>;
@@ -22,9 +20,7 @@ export function useEntryMutations<Entry extends { batchId: string }>({
   deleteEntry,
   deletedMessage,
 }: EntryOperations<Entry>): EntryMutations<Entry> {
-  const { t } = useTranslation();
-  const showToast = useShowToast();
-  const reportFailure = useReportFailure();
+  const showUndoToast = useShowUndoToast();
 
   const saveEntry = useJournalMutation(
     ({ database }, entry: Entry) => upsertEntry(database, entry),
@@ -39,13 +35,7 @@ export function useEntryMutations<Entry extends { batchId: string }>({
     saveEntry,
     deleteEntry: async entry => {
       await removeEntry(entry);
-      showToast({
-        message: deletedMessage,
-        action: {
-          label: t('common.actions.undo'),
-          onPress: () => void saveEntry(entry).catch(reportFailure),
-        },
-      });
+      showUndoToast(deletedMessage, () => saveEntry(entry));
     },
   };
 }

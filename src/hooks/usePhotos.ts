@@ -2,7 +2,6 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../context/DialogContext';
 import { useServices } from '../context/ServicesContext';
-import { useShowToast } from '../context/ToastContext';
 import { findPhoto, listPhotos } from '../database/photoRepository';
 import type { Photo } from '../domain/records/photo';
 import { removePhoto, restorePhoto } from '../services/photos';
@@ -10,6 +9,7 @@ import { findImageUri, findThumbnailUri } from '../services/photoUris';
 import { createBatchKey } from './journalCache';
 import { useJournalMutation } from './useJournalMutation';
 import { useReportFailure } from './useReportFailure';
+import { useShowUndoToast } from './useShowUndoToast';
 
 export type PhotoVariant = 'full' | 'thumbnail';
 
@@ -48,7 +48,7 @@ export function usePhotoUri(
 export function useDeletePhoto(): (photo: Photo) => Promise<boolean> {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
-  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const reportFailure = useReportFailure();
   const remove = useJournalMutation(removePhoto, photo => photo.batchId);
   const restore = useJournalMutation(restorePhoto, photo => photo.batchId);
@@ -67,13 +67,7 @@ export function useDeletePhoto(): (photo: Photo) => Promise<boolean> {
       reportFailure();
       return false;
     }
-    showToast({
-      message: t('photos.delete.done'),
-      action: {
-        label: t('common.actions.undo'),
-        onPress: () => void restore(photo).catch(reportFailure),
-      },
-    });
+    showUndoToast(t('photos.delete.done'), () => restore(photo));
     return true;
   };
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { loadReminderTasks, reconcileReminders } from '../services/reminders';
+import { subscribeToForeground } from '../utils/foreground';
 import { createOverviewKey, invalidateJournal } from './journalCache';
 import { useNotificationPermission } from './useNotificationPermission';
 
@@ -34,14 +34,14 @@ export function useReminderSync(): void {
     if (reminderTasks !== undefined && hasPermission !== undefined) reconcile();
   }, [reminderTasks, hasPermission]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state !== 'active') return;
-      void refreshPermission();
-      reconcile();
-    });
-    return () => subscription.remove();
-  }, [refreshPermission]);
+  useEffect(
+    () =>
+      subscribeToForeground(() => {
+        void refreshPermission();
+        reconcile();
+      }),
+    [refreshPermission],
+  );
 
   useEffect(() => services.reminders.subscribeToPresses(taskId => openTask(taskId)), [services]);
 }

@@ -4,7 +4,6 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../context/ClockContext';
 import { useServices } from '../context/ServicesContext';
-import { useShowToast } from '../context/ToastContext';
 import { filterAddedSuggestionKeys } from '../database/taskRepository';
 import type { BatchHistory } from '../domain/history/batchHistory';
 import { deriveSuggestions } from '../domain/suggestions/deriveSuggestions';
@@ -16,6 +15,7 @@ import { useFormatter } from './useFormatter';
 import { useJournalMutation } from './useJournalMutation';
 import { useReportFailure } from './useReportFailure';
 import { useSetting } from './useSetting';
+import { useShowUndoToast } from './useShowUndoToast';
 import { useShowTaskSaved } from './useTasks';
 
 /**
@@ -98,7 +98,7 @@ export function useSuggestionActions(suggestion: Suggestion): SuggestionActions 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
-  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const showTaskSaved = useShowTaskSaved();
   const reportFailure = useReportFailure();
   const addTask = useJournalMutation(addSuggestedTask, input => input.suggestion.batch.id);
@@ -130,14 +130,11 @@ export function useSuggestionActions(suggestion: Suggestion): SuggestionActions 
       }, reportFailure);
     },
     dismiss: () => {
-      const undo = (): void =>
-        void setSuggestionDismissed(services, key, false).catch(reportFailure);
       setSuggestionDismissed(services, key, true).then(
         () =>
-          showToast({
-            message: t('tasks.toast.dismissed'),
-            action: { label: t('common.actions.undo'), onPress: undo },
-          }),
+          showUndoToast(t('tasks.toast.dismissed'), () =>
+            setSuggestionDismissed(services, key, false),
+          ),
         reportFailure,
       );
     },

@@ -12,6 +12,7 @@ import { createOverviewKey } from './journalCache';
 import { useFormatter } from './useFormatter';
 import { useJournalMutation } from './useJournalMutation';
 import { useReportFailure } from './useReportFailure';
+import { useShowUndoToast } from './useShowUndoToast';
 
 // Task queries all have overview keys, because an edit can move a task between batches.
 
@@ -46,8 +47,7 @@ export function useToggleTask(): (task: Task) => Promise<void> {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { formatDateTime } = useFormatter();
-  const showToast = useShowToast();
-  const reportFailure = useReportFailure();
+  const showUndoToast = useShowUndoToast();
   const complete = useJournalMutation(
     (services, task: Task) => completeTask(services, task.id),
     task => task.batchId,
@@ -68,21 +68,14 @@ export function useToggleTask(): (task: Task) => Promise<void> {
     if (task.done) return reopen(task);
     const records = await complete(task);
     if (records === null) return;
-    showToast({
-      message: describeCompletion(records),
-      action: {
-        label: t('common.actions.undo'),
-        onPress: () => void reopen(task).catch(reportFailure),
-      },
-    });
+    showUndoToast(describeCompletion(records), () => reopen(task));
   };
 }
 
 /** Returns a function that deletes a task and shows a toast that offers Undo. */
 export function useDeleteTask(): (task: Task) => Promise<void> {
   const { t } = useTranslation();
-  const showToast = useShowToast();
-  const reportFailure = useReportFailure();
+  const showUndoToast = useShowUndoToast();
   const remove = useJournalMutation(
     (services, task: Task) => removeTask(services, task.id),
     task => task.batchId,
@@ -92,13 +85,7 @@ export function useDeleteTask(): (task: Task) => Promise<void> {
   return async task => {
     const deletedTask = await remove(task);
     if (deletedTask === null) return;
-    showToast({
-      message: t('tasks.toast.deleted'),
-      action: {
-        label: t('common.actions.undo'),
-        onPress: () => void restore(deletedTask).catch(reportFailure),
-      },
-    });
+    showUndoToast(t('tasks.toast.deleted'), () => restore(deletedTask));
   };
 }
 

@@ -11,6 +11,7 @@ import { listReferencedImageNames } from '../database/imageReferenceRepository';
 import { convertToLocalDate } from '../domain/dates';
 import { canActivateBatch } from '../domain/freeTier';
 import { batchSchema, type BatchDetails } from '../domain/records/batch';
+import { includesValues } from '../utils/objects';
 import type { AppServices } from './appServices';
 import { removeUnreferencedImages } from './imageFiles';
 
@@ -48,8 +49,7 @@ export async function editBatch(
   details: BatchDetails,
 ): Promise<void> {
   const batch = await findBatch(database, batchId);
-  const isUnchanged = JSON.stringify({ ...batch, ...details }) === JSON.stringify(batch);
-  if (isUnchanged) return;
+  if (batch && includesValues(batch, details)) return;
   await updateBatch(database, batchId, { ...details, updatedAt: clock.getNow().toISOString() });
 }
 

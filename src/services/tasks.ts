@@ -19,6 +19,7 @@ import type { Suggestion } from '../domain/suggestions/suggestion';
 import { createCompletionRecords, type CompletionRecords } from '../domain/tasks/completion';
 import type { TaskDetails } from '../domain/tasks/taskList';
 import { calculateDefaultDueAt } from '../domain/tasks/taskSchedule';
+import { includesValues } from '../utils/objects';
 import type { AppServices } from './appServices';
 import { enableReminder, type ReminderOutcome } from './reminders';
 
@@ -145,8 +146,4 @@ async function isRackingLogged(database: Database, racking: CellarOperation): Pr
       id === racking.id ||
       (kind === 'racking' && countCalendarDays(performedAt, racking.performedAt) === 0),
   );
-}
-
-function includesValues<Values extends object>(record: Values, values: Partial<Values>): boolean {
-  return JSON.stringify({ ...record, ...values }) === JSON.stringify(record);
 }

@@ -3,10 +3,13 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useServices } from '../../context/ServicesContext';
 import type { BatchHistory } from '../../domain/history/batchHistory';
 import { findUnexplainedRise } from '../../domain/history/sugarRise';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useSetting, useUpdateSettings } from '../../hooks/useSetting';
+import { useReportFailure } from '../../hooks/useReportFailure';
+import { useSetting } from '../../hooks/useSetting';
+import { setSuggestionDismissed } from '../../services/tasks';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 
@@ -17,7 +20,8 @@ export function SugarRisePrompt({ history }: { history: BatchHistory }): ReactEl
   const navigation = useNavigation();
   const { formatDate, formatGravity } = useFormatter();
   const dismissedKeys = useSetting('dismissedSuggestions');
-  const updateSettings = useUpdateSettings();
+  const services = useServices();
+  const reportFailure = useReportFailure();
   const rise = useMemo(() => findUnexplainedRise(history), [history]);
   if (!rise || dismissedKeys.includes(rise.key)) return null;
 
@@ -42,11 +46,7 @@ export function SugarRisePrompt({ history }: { history: BatchHistory }): ReactEl
           variant="quiet"
           isCompact
           label={t('analysis.rise.dismiss')}
-          onPress={() =>
-            updateSettings(({ dismissedSuggestions }) => ({
-              dismissedSuggestions: [...dismissedSuggestions, key],
-            }))
-          }
+          onPress={() => void setSuggestionDismissed(services, key, true).catch(reportFailure)}
         />
         <Button
           variant="secondary"
